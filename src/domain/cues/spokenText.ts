@@ -1,19 +1,15 @@
-import {isReportablePace, splitDuration} from '../format';
+import {formatCount, isReportablePace, splitDuration} from '../format';
 import {METERS_PER_UNIT, type Unit} from '../units';
 
 const UNIT_NOUNS: Record<Unit, string> = {km: 'kilometer', mi: 'mile'};
-
-function describeCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Returns, for example, "1 hour 5 seconds". Parts that are 0 are omitted. */
 export function describeDuration(durationSec: number): string {
   const {hours, minutes, seconds} = splitDuration(durationSec);
   const parts = Object.entries({hour: hours, minute: minutes, second: seconds})
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => describeCount(count, noun));
-  return parts.length > 0 ? parts.join(' ') : describeCount(0, 'second');
+    .map(([noun, count]) => formatCount(count, noun));
+  return parts.length > 0 ? parts.join(' ') : formatCount(0, 'second');
 }
 
 /** Returns, for example, "5 minutes 3 seconds per mile", or "no pace". */
@@ -24,7 +20,7 @@ export function describePace(paceSec: number | null, unit: Unit): string {
 }
 
 export function describeMeters(distanceM: number): string {
-  return describeCount(Math.round(distanceM), 'meter');
+  return formatCount(Math.round(distanceM), 'meter');
 }
 
 /** Uses at most two decimals, and meters under one kilometer. */
@@ -33,5 +29,5 @@ export function describeDistance(distanceM: number, unit: Unit): string {
     return describeMeters(distanceM);
   }
   const unitCount = Number((distanceM / METERS_PER_UNIT[unit]).toFixed(2));
-  return describeCount(unitCount, UNIT_NOUNS[unit]);
+  return formatCount(unitCount, UNIT_NOUNS[unit]);
 }

@@ -45,7 +45,7 @@ export function recordMovement(
   const {timestampMs} = point;
   const previous = update.run.samples.at(-1);
   const isAfterGap =
-    !previous || timestampMs - previous.timestampMs > GPS_TIMEOUT_MS;
+    !previous || timestampMs - previous.timestampMs >= GPS_TIMEOUT_MS;
 
   let next = isAfterGap ? restartAfterGap(update, timestampMs) : update;
   next = measureDistance(next, point);
