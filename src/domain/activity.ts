@@ -52,3 +52,10 @@ export interface SegmentResult {
   /** 0 when `targetPaceSec` is null. */
   inRangePct: number;
 }
+
+/** An activity with the rows that its summary and detail screens show. */
+export interface ActivityReport {
+  activity: Activity;
+  splits: Split[];
+  segmentResults: SegmentResult[];
+}

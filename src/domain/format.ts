@@ -1,5 +1,10 @@
 import {METERS_PER_UNIT, type Unit} from './units';
 
+export const UNIT_LABELS: Record<Unit, string> = {
+  km: 'Kilometers',
+  mi: 'Miles',
+};
+
 const NO_PACE_TEXT = '--:--';
 const MAX_REPORTABLE_PACE_SEC = 3599;
 
@@ -41,4 +46,25 @@ export function formatPace(paceSec: number | null): string {
 /** Returns the count of `unit` with two decimals and no unit label. */
 export function formatDistance(distanceM: number, unit: Unit): string {
   return (distanceM / METERS_PER_UNIT[unit]).toFixed(2);
+}
+
+export function formatPaceWithUnit(paceSec: number | null, unit: Unit): string {
+  return `${formatPace(paceSec)} /${unit}`;
+}
+
+/** Returns the distance without trailing zeros: "5 km", "3.11 mi". */
+export function formatShortDistance(distanceM: number, unit: Unit): string {
+  return `${Number(formatDistance(distanceM, unit))} ${unit}`;
+}
+
+/** Returns meters below one `unit` ("400 m"), and a count of `unit` from it. */
+export function formatSegmentDistance(distanceM: number, unit: Unit): string {
+  return distanceM < METERS_PER_UNIT[unit]
+    ? `${Math.round(distanceM)} m`
+    : formatShortDistance(distanceM, unit);
+}
+
+/** Returns "1 cue" or "2 cues". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

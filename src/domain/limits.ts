@@ -12,6 +12,7 @@ export const LIMITS = {
   repeats: {min: 1, max: 30},
   segmentSec: {min: 10, max: 7200},
   segmentM: {min: 50, max: 50_000},
+  goalUnits: {min: 0.1, max: 500},
   milestoneStep: {min: 0.25, max: 5},
   cueCooldownSec: {min: 20, max: 180},
 } satisfies Record<string, Range>;

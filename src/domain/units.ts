@@ -22,3 +22,11 @@ export function convertPaceSec(
     (paceSec * METERS_PER_UNIT[toUnit]) / METERS_PER_UNIT[fromUnit],
   );
 }
+
+const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
+
+/** Returns the unit of road distances in the region of a BCP 47 `locale`. */
+export function getLocaleUnit(locale: string): Unit {
+  const subtags = locale.split('-');
+  return MILE_REGIONS.some(region => subtags.includes(region)) ? 'mi' : 'km';
+}

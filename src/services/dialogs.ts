@@ -3,9 +3,10 @@ export interface Confirmation {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  isDestructive: boolean;
 }
 
 export interface Dialogs {
-  /** Asks before a destructive action. Resolves to false when dismissed. */
+  /** Resolves to false when dismissed. */
   confirmAction(confirmation: Confirmation): Promise<boolean>;
 }
