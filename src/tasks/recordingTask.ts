@@ -1,0 +1,98 @@
+import {deleteActivity} from '../database/activityRepository';
+import {markRunSaved} from '../database/runRepository';
+import type {Cue} from '../domain/cues/cue';
+import type {RunUpdate} from '../domain/run/runState';
+import {refreshLocationAccess} from '../store/locationAccessThunks';
+import {queries} from '../store/queries';
+import {closeRecording, updateRecording} from '../store/recordingSlice';
+import {clearRun, finishRun, resumeRun} from '../store/runSlice';
+import {selectRunPhase} from '../store/selectors';
+import {observeStore} from './observeStore';
+import {createRunRecorder, type RunRecorder} from './runRecorder';
+import type {TaskContext} from './taskContext';
+
+const STORAGE_FAILURE_CUE: Cue = {
+  kind: 'storageFailure',
+  text: 'Your run is not being saved. Still coaching, and trying again.',
+};
+
+export interface RecordingTask {
+  /** Has no effect without location access, which the screen then explains. */
+  resumeInterruptedRun(): Promise<void>;
+  /** Finishes the run if needed. After a rejection the run is kept, for a retry. */
+  saveRun(activityId: string): Promise<void>;
+  discardRun(activityId: string): Promise<void>;
+}
+
+/** Sends each update of the run to the database and the voice, until it is saved or discarded. */
+export function startRecordingTask({
+  store,
+  database,
+  clock,
+  device,
+  cueQueue,
+}: TaskContext): RecordingTask {
+  const {dispatch, getState} = store;
+  let recorder: RunRecorder | null = null;
+  let hasAnnouncedFailure = false;
+
+  function handleWriteResult(isSuccess: boolean): void {
+    const isWriteFailing = !isSuccess;
+    if (isWriteFailing !== getState().recording?.isWriteFailing) {
+      dispatch(updateRecording({isWriteFailing}));
+    }
+    if (
+      isWriteFailing &&
+      !hasAnnouncedFailure &&
+      selectRunPhase(getState()) === 'live'
+    ) {
+      hasAnnouncedFailure = true;
+      cueQueue.enqueue([STORAGE_FAILURE_CUE]);
+    }
+  }
+
+  function handleRunUpdate(update: RunUpdate | null): void {
+    const header = getState().recording?.header;
+    if (update && header) {
+      recorder ??= createRunRecorder({
+        database,
+        clock,
+        header,
+        onWriteResult: handleWriteResult,
+      });
+      recorder.recordUpdate(update);
+      cueQueue.enqueue(update.cues);
+    }
+  }
+
+  function closeRun(): void {
+    recorder = null;
+    hasAnnouncedFailure = false;
+    dispatch(queries.util.invalidateTags(['Activities']));
+    dispatch(closeRecording());
+    dispatch(clearRun());
+  }
+
+  observeStore(store, state => state.run, handleRunUpdate);
+
+  return {
+    async resumeInterruptedRun() {
+      const access = await dispatch(refreshLocationAccess());
+      if (access === 'granted' && device.isAppVisible()) {
+        dispatch(resumeRun(clock.getMonotonicMs()));
+        dispatch(updateRecording({isInterrupted: false}));
+      }
+    },
+    async saveRun(activityId) {
+      dispatch(finishRun(clock.getMonotonicMs()));
+      await recorder?.flush();
+      await markRunSaved(database, activityId);
+      closeRun();
+    },
+    async discardRun(activityId) {
+      await recorder?.stop();
+      await deleteActivity(database, activityId);
+      closeRun();
+    },
+  };
+}
