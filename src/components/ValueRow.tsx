@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, sharedStyles} from '../theme';
+import AppText from './AppText';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+}
+
+const ValueRow = ({label, value}: ValueRowProps): ReactElement => (
+  <View accessible style={sharedStyles.row}>
+    <AppText style={sharedStyles.fill}>{label}</AppText>
+    <AppText variant="strong" color={colors.primary} style={styles.value}>
+      {value}
+    </AppText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  value: {maxWidth: '65%', textAlign: 'right'},
+});
+
+export default ValueRow;
