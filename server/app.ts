@@ -16,8 +16,8 @@ const UPLOAD_CHECK_INTERVAL_MS = 250;
 export const DEFAULT_LIMITS = {
   requestsPerMinute: 20,
   maxConcurrentRequests: 8,
-  /** Leaves time to send the response within 12 s. The app waits 15 s. */
-  deadlineMs: 11_500,
+  /** Leaves 1 s for connection delays, so that a request ends within 12 s. */
+  deadlineMs: 11_000,
 };
 
 export interface ServerOptions {
