@@ -6,7 +6,7 @@ import {
   MIN_STABLE_WINDOW_MS,
 } from './currentPace';
 import {addBandTime, getPaceBand, type PaceBand} from './paceBand';
-import {isBandCurrent} from './recentPace';
+import {isReadingCurrent, type PaceReading} from './recentPace';
 import type {CoachState, RunState, RunUpdate} from './runState';
 import {addCue, patchRun} from './runUpdate';
 import {getRemainingAmount} from './segments';
@@ -16,15 +16,8 @@ export const MAX_PACE_CUE_DELAY_MS = 5000;
 const OFF_PACE_DURATION_MS = 15_000;
 const BACK_ON_PACE_DURATION_MS = 5000;
 const SEGMENT_END_SILENCE_SEC = 10;
-
-interface PaceReading {
-  timestampMs: number;
-  paceSec: number;
-  targetPaceSec: number;
-  band: PaceBand;
-  /** How long the current pace has been in `band`. */
-  streakMs: number;
-}
+/** The first reading of a streak counts as its first second. */
+const READING_DURATION_MS = 1000;
 
 function patchCoach(
   update: RunUpdate,
@@ -35,7 +28,8 @@ function patchCoach(
 
 function isCueDue(
   {coach, workout, nowMs}: RunState,
-  {band, streakMs}: PaceReading,
+  band: PaceBand,
+  streakMs: number,
 ): boolean {
   if (band === 'inRange') {
     return coach.isAwaitingReturn && streakMs >= BACK_ON_PACE_DURATION_MS;
@@ -62,11 +56,10 @@ function isSegmentEnding(
 }
 
 function isCueHeld(run: RunState, reading: PaceReading): boolean {
-  const {timestampMs, band, targetPaceSec} = reading;
   return (
-    run.nowMs - timestampMs > MAX_PACE_CUE_DELAY_MS ||
+    run.nowMs - reading.timestampMs > MAX_PACE_CUE_DELAY_MS ||
     isSegmentEnding(run, reading) ||
-    !isBandCurrent(run, band, targetPaceSec, timestampMs)
+    !isReadingCurrent(run, reading)
   );
 }
 
@@ -119,7 +112,7 @@ export function coachPace(update: RunUpdate): RunUpdate {
   const streak =
     run.coach.streak?.band === band
       ? run.coach.streak
-      : {band, startMs: timestampMs};
+      : {band, startMs: timestampMs - Math.min(windowMs, READING_DURATION_MS)};
   const measuredMs =
     windowMs < MIN_STABLE_WINDOW_MS
       ? 0
@@ -129,14 +122,9 @@ export function coachPace(update: RunUpdate): RunUpdate {
     band,
     measuredMs,
   );
-  const reading = {
-    timestampMs,
-    paceSec,
-    targetPaceSec,
-    band,
-    streakMs: timestampMs - streak.startMs,
-  };
-  return isCueDue(run, reading) && !isCueHeld(run, reading)
+  const reading = {timestampMs, paceSec, targetPaceSec, band};
+  return isCueDue(run, band, timestampMs - streak.startMs) &&
+    !isCueHeld(run, reading)
     ? announcePace(measured, reading)
     : measured;
 }

@@ -4,41 +4,59 @@ import {getPaceBand, type PaceBand} from './paceBand';
 import type {RunState} from './runState';
 import {interpolateDistanceM} from './sampleWindow';
 
-const RECENT_SPAN_MS = 5000;
-const STOPPING_SPAN_MS = 2000;
+/** The last 2 s, each of the last two 5 s spans, and the last 15 s. */
+const RECENT_SPANS = [
+  {ageMs: 0, durationMs: 2000},
+  {ageMs: 0, durationMs: 5000},
+  {ageMs: 5000, durationMs: 5000},
+  {ageMs: 0, durationMs: 15_000},
+];
+/** A runner under this fraction of the 30 s speed is stopping. */
+const STOPPING_SPEED_FRACTION = 0.5;
 
-function calculateSpanSpeedMps(
-  {samples}: RunState,
-  endMs: number,
-  durationMs: number,
-): number {
-  const distanceM =
-    interpolateDistanceM(samples, endMs) -
-    interpolateDistanceM(samples, endMs - durationMs);
-  return distanceM / (durationMs / 1000);
+/** The current pace at one sample, compared with the target. */
+export interface PaceReading {
+  timestampMs: number;
+  paceSec: number;
+  targetPaceSec: number;
+  band: PaceBand;
 }
 
-/** True when the seconds before `endMs` show that `band` still describes the runner. */
-export function isBandCurrent(
-  run: RunState,
-  band: PaceBand,
-  targetPaceSec: number,
-  endMs: number,
-): boolean {
-  if (
-    calculateSpanSpeedMps(run, endMs, STOPPING_SPAN_MS) < STANDSTILL_SPEED_MPS
-  ) {
+function measureRecentSpeedsMps(
+  {samples, paceWindowStartMs}: RunState,
+  timestampMs: number,
+): number[] {
+  return RECENT_SPANS.flatMap(({ageMs, durationMs}) => {
+    const endMs = timestampMs - ageMs;
+    const startMs = endMs - durationMs;
+    const distanceM =
+      interpolateDistanceM(samples, endMs) -
+      interpolateDistanceM(samples, startMs);
+    return startMs < paceWindowStartMs ? [] : [distanceM / (durationMs / 1000)];
+  });
+}
+
+/**
+ * A 30 s average lags behind the runner. An off-pace `reading` is current when
+ * every recent span agrees with it, and an in-range one unless every recent
+ * span is off pace in one direction. Neither is current during a stop.
+ */
+export function isReadingCurrent(run: RunState, reading: PaceReading): boolean {
+  const {unit, toleranceSec} = run.workout;
+  const unitM = METERS_PER_UNIT[unit];
+  const speedsMps = measureRecentSpeedsMps(run, reading.timestampMs);
+  const stoppingSpeedMps = Math.max(
+    STANDSTILL_SPEED_MPS,
+    (STOPPING_SPEED_FRACTION * unitM) / reading.paceSec,
+  );
+  if (speedsMps.some(speedMps => speedMps < stoppingSpeedMps)) {
     return false;
   }
-  const {unit, toleranceSec} = run.workout;
-  const [lastBand, previousBand] = [endMs, endMs - RECENT_SPAN_MS].map(
-    spanEndMs =>
-      getPaceBand(
-        METERS_PER_UNIT[unit] /
-          calculateSpanSpeedMps(run, spanEndMs, RECENT_SPAN_MS),
-        targetPaceSec,
-        toleranceSec,
-      ),
+  const bands = speedsMps.map(speedMps =>
+    getPaceBand(unitM / speedMps, reading.targetPaceSec, toleranceSec),
   );
-  return band === (lastBand === previousBand ? lastBand : 'inRange');
+  const recentBand = bands.every(band => band === bands[0])
+    ? bands[0]
+    : 'inRange';
+  return recentBand === reading.band;
 }
