@@ -1,0 +1,22 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import {AppState} from 'react-native';
+import type {Device} from '../device';
+
+export const systemDevice: Device = {
+  getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  // iOS reports 'inactive' until a permission dialog has finished closing.
+  isAppVisible: () => AppState.currentState !== 'background',
+  addForegroundListener(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+  setKeepAwake: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+};
