@@ -20,10 +20,9 @@ body {
 
 #root {
   display: flex;
-  align-items: center;
+  align-items: flex-start;
   justify-content: center;
   gap: 32px;
-  min-height: var(--content-height);
   padding: var(--page-padding);
 }
 
@@ -112,6 +111,7 @@ body {
 
   #root {
     flex-direction: column;
+    align-items: center;
     gap: 0;
   }
 

@@ -23,10 +23,8 @@ export function playTrackSecond(
     playedCount++;
   }
   store.dispatch(seekTrack({playedCount, elapsedMs}));
-  return points
-    .slice(track.playedCount, playedCount)
-    .map(point => ({
-      ...point,
-      timestampMs: nowMs - elapsedMs + point.timestampMs,
-    }));
+  return points.slice(track.playedCount, playedCount).map(point => ({
+    ...point,
+    timestampMs: nowMs - elapsedMs + point.timestampMs,
+  }));
 }
