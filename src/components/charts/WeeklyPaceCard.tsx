@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Circle, Polyline} from 'react-native-svg';
+import {describePace} from '../../domain/cues/spokenText';
 import {isReportablePace} from '../../domain/format';
 import type {WeekTotals} from '../../domain/trends';
 import {calculatePaceSec, type Unit} from '../../domain/units';
