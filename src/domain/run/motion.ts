@@ -10,6 +10,8 @@ export const STANDSTILL_DURATION_MS = 10_000;
 export const STANDSTILL_SPEED_MPS = 0.5;
 const STANDSTILL_RADIUS_M =
   (STANDSTILL_SPEED_MPS * STANDSTILL_DURATION_MS) / 1000;
+/** Beyond this, GPS error can make a slow walk look like a standstill. */
+const CERTAIN_STANDSTILL_RADIUS_M = STANDSTILL_RADIUS_M / 2;
 const RESUME_SPEED_MPS = 1;
 /** Over a shorter distance, GPS drift can exceed `RESUME_SPEED_MPS`. */
 const MIN_RESUME_TRAVEL_M = 10;
@@ -53,6 +55,20 @@ export function findDeparture(samples: Sample[], latest: Sample): Sample {
     calculateDistanceM(departure, latest) > STANDSTILL_RADIUS_M
     ? departure
     : latest;
+}
+
+/** Where the displacement since `stop` is unclear, the latest speed decides. */
+export function isStanding(
+  stop: Sample,
+  previous: Sample,
+  latest: Sample,
+): boolean {
+  // Android reports an unknown speed as 0.
+  const speedMps = latest.speedMps || calculateSpeedMps(previous, latest);
+  return (
+    calculateDistanceM(stop, latest) <= CERTAIN_STANDSTILL_RADIUS_M ||
+    speedMps < STANDSTILL_SPEED_MPS
+  );
 }
 
 export function hasLeftStandstill(

@@ -16,8 +16,6 @@ export const MAX_PACE_CUE_DELAY_MS = 5000;
 const OFF_PACE_DURATION_MS = 15_000;
 const BACK_ON_PACE_DURATION_MS = 5000;
 const SEGMENT_END_SILENCE_SEC = 10;
-/** The first reading of a streak counts as its first second. */
-const READING_DURATION_MS = 1000;
 
 function patchCoach(
   update: RunUpdate,
@@ -108,15 +106,13 @@ export function coachPace(update: RunUpdate): RunUpdate {
   }
   const {timestampMs} = latest;
   const {paceSec, windowMs} = pace;
+  const durationMs = Math.min(windowMs, timestampMs - previous.timestampMs);
   const band = getPaceBand(paceSec, targetPaceSec, run.workout.toleranceSec);
   const streak =
     run.coach.streak?.band === band
       ? run.coach.streak
-      : {band, startMs: timestampMs - Math.min(windowMs, READING_DURATION_MS)};
-  const measuredMs =
-    windowMs < MIN_STABLE_WINDOW_MS
-      ? 0
-      : Math.min(windowMs, timestampMs - previous.timestampMs);
+      : {band, startMs: timestampMs - durationMs};
+  const measuredMs = windowMs < MIN_STABLE_WINDOW_MS ? 0 : durationMs;
   const measured = recordBandTime(
     patchCoach(update, {streak}),
     band,

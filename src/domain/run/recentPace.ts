@@ -13,6 +13,9 @@ const RECENT_SPANS = [
 ];
 /** A runner under this fraction of the 30 s speed is stopping. */
 const STOPPING_SPEED_FRACTION = 0.5;
+/** A longer interval between points can hide a stop or a correction. */
+const MAX_POINT_INTERVAL_MS = 10_000;
+const LONG_INTERVAL_HOLD_MS = 5000;
 
 /** The current pace at one sample, compared with the target. */
 export interface PaceReading {
@@ -36,6 +39,18 @@ function measureRecentSpeedsMps(
   });
 }
 
+function isAfterLongInterval(
+  {samples}: RunState,
+  timestampMs: number,
+): boolean {
+  return samples.some(
+    (sample, index) =>
+      timestampMs - sample.timestampMs < LONG_INTERVAL_HOLD_MS &&
+      sample.timestampMs - (samples[index - 1] ?? sample).timestampMs >
+        MAX_POINT_INTERVAL_MS,
+  );
+}
+
 /**
  * A 30 s average lags behind the runner. An off-pace `reading` is current when
  * every recent span agrees with it, and an in-range one unless every recent
@@ -49,7 +64,10 @@ export function isReadingCurrent(run: RunState, reading: PaceReading): boolean {
     STANDSTILL_SPEED_MPS,
     (STOPPING_SPEED_FRACTION * unitM) / reading.paceSec,
   );
-  if (speedsMps.some(speedMps => speedMps < stoppingSpeedMps)) {
+  if (
+    isAfterLongInterval(run, reading.timestampMs) ||
+    speedsMps.some(speedMps => speedMps < stoppingSpeedMps)
+  ) {
     return false;
   }
   const bands = speedsMps.map(speedMps =>

@@ -5,6 +5,7 @@ import {
   findDeparture,
   findStop,
   hasLeftStandstill,
+  isStanding,
   STANDSTILL_DURATION_MS,
 } from './motion';
 import {recordMovement} from './movement';
@@ -69,16 +70,15 @@ function endStandstill(update: RunUpdate, departure: Sample): RunUpdate {
 /** Confirms progress up to the last movement, and pauses if that is long ago. */
 export function detectStandstill(update: RunUpdate): RunUpdate {
   const {samples} = update.run;
-  const latest = samples.at(-1);
-  if (!latest) {
+  const [previous, latest] = samples.slice(-2);
+  if (!previous || !latest) {
     return update;
   }
-  const confirmed = confirmProgress(
-    update,
-    findStop(samples, latest).timestampMs,
-  );
+  const stop = findStop(samples, latest);
+  const confirmed = confirmProgress(update, stop.timestampMs);
   const stationaryMs = latest.timestampMs - confirmed.run.confirmedUntilMs;
-  return stationaryMs >= STANDSTILL_DURATION_MS
+  return stationaryMs >= STANDSTILL_DURATION_MS &&
+    isStanding(stop, previous, latest)
     ? startStandstill(confirmed, latest)
     : confirmed;
 }
