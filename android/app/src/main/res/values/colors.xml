@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#133E87</color>
+</resources>
