@@ -1,14 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {
-  launchOnboardedApp,
+  launchAppWithSavedRun,
   pressButton,
-  recordSavedRun,
   selectTab,
 } from '../support/testApp';
 
 test('shows the empty state after the only run is deleted', async () => {
-  const app = await launchOnboardedApp();
-  await recordSavedRun(app);
+  await launchAppWithSavedRun();
   await selectTab('History');
   await pressButton(/Morning run/);
 

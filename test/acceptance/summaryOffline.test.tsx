@@ -1,13 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {
-  launchOnboardedApp,
-  pressButton,
-  recordSavedRun,
-} from '../support/testApp';
+import {launchAppWithSavedRun, pressButton} from '../support/testApp';
 
 async function requestSummaryOffline() {
-  const app = await launchOnboardedApp({isPremium: true});
-  await recordSavedRun(app);
+  const app = await launchAppWithSavedRun({isPremium: true});
   await pressButton(/Morning run/);
   app.services.summaryClient.mode = 'offline';
   await pressButton('Get AI summary');

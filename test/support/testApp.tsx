@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -15,6 +16,14 @@ import {
 /** Enough for a screen whose query result mounts a component with a query of its own. */
 const RENDER_PASS_COUNT = 4;
 const FRAME_MS = 20;
+
+const backListeners = new Set<() => unknown>();
+jest
+  .spyOn(BackHandler, 'addEventListener')
+  .mockImplementation((_, listener) => {
+    backListeners.add(listener);
+    return {remove: () => backListeners.delete(listener)};
+  });
 
 export type TestApp = Awaited<ReturnType<typeof launchRuntime>>;
 
@@ -84,14 +93,40 @@ export async function startRunFromHome(
   await applyUpdate(() => app.standStill(6));
 }
 
-/** Records and saves a quick run without the screens, which then show Home. */
-export async function recordSavedRun(
-  app: TestApp,
-  {paceSec = 360, durationSec = 400} = {},
+/** Renders the whole app on Home, after a saved quick run at 6:00 per kilometer. */
+export async function launchAppWithSavedRun(
+  options?: InstallOptions,
+  durationSec = 400,
 ) {
-  await applyUpdate(async () => {
-    await app.startRun();
-    await app.runAtPace(paceSec, durationSec);
-    await app.saveRun();
+  const app = await launchRuntime(await createOnboardedServices(options));
+  await app.startRun();
+  await app.runAtPace(360, durationSec);
+  await app.saveRun();
+  await mountApp(app);
+  return app;
+}
+
+/** Sends Android's Back to its listeners, newest first, until one handles it. */
+export function pressHardwareBack() {
+  return applyUpdate(() =>
+    [...backListeners].reverse().some(listener => listener()),
+  );
+}
+
+export function changeValue(label: string, value: unknown) {
+  return applyUpdate(() => {
+    fireEvent(screen.getByLabelText(label), 'valueChange', value);
   });
+}
+
+export function getHeading(name: string) {
+  return screen.getByRole('heading', {name});
+}
+
+export function getAlert(name: string | RegExp) {
+  return screen.getByRole('alert', {name});
+}
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', {name});
 }
