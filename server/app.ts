@@ -77,6 +77,12 @@ export async function createServer(
     const durationMs = Math.round(elapsedTime);
     request.log.info({statusCode, durationMs}, 'Request completed');
   });
+  // A connection that is kept alive during shutdown would delay the exit.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
   await server.register(rateLimit, {
     max: limits.requestsPerMinute,
     timeWindow: '1 minute',

@@ -1,8 +1,12 @@
-import {formatUnitPace} from '../../server/summary/describeFacts';
 import type {SummaryWriter} from '../../server/summary/generateSummary';
 import type {RunFacts} from '../../server/summary/runFacts';
 import {countOutcome} from '../../server/summary/workSegments';
-import {formatDistance, formatElapsedTime} from '../../src/domain/format';
+import {
+  formatCount,
+  formatDistance,
+  formatElapsedTime,
+  formatPaceWithUnit,
+} from '../../src/domain/format';
 
 function writeTotals({
   distanceM,
@@ -13,7 +17,7 @@ function writeTotals({
   const totals = `You covered ${formatDistance(distanceM, unit)} ${unit} in ${formatElapsedTime(movingSec)}`;
   return avgPaceSec === null
     ? `${totals}, which is too little to judge your pace.`
-    : `${totals}, averaging ${formatUnitPace(avgPaceSec, unit)}.`;
+    : `${totals}, averaging ${formatPaceWithUnit(avgPaceSec, unit)}.`;
 }
 
 function writeTargets({workSegments}: RunFacts): string | null {
@@ -21,8 +25,7 @@ function writeTargets({workSegments}: RunFacts): string | null {
   if (targetCount === 0) {
     return null;
   }
-  const noun = targetCount === 1 ? 'segment' : 'segments';
-  return `You were on target in ${countOutcome(workSegments, 'on target')} of ${targetCount} work ${noun}.`;
+  return `You were on target in ${countOutcome(workSegments, 'on target')} of ${formatCount(targetCount, 'work segment')}.`;
 }
 
 function writeTrend({pacing, type, unit}: RunFacts): string | null {
@@ -30,8 +33,8 @@ function writeTrend({pacing, type, unit}: RunFacts): string | null {
     return null;
   }
   const subject = type === 'steady' ? 'Your pace' : 'Your work pace';
-  const firstHalf = formatUnitPace(pacing.firstHalfPaceSec, unit);
-  const secondHalf = formatUnitPace(pacing.secondHalfPaceSec, unit);
+  const firstHalf = formatPaceWithUnit(pacing.firstHalfPaceSec, unit);
+  const secondHalf = formatPaceWithUnit(pacing.secondHalfPaceSec, unit);
   return {
     faster: `${subject} picked up from ${firstHalf} to ${secondHalf} in the second half, a strong finish.`,
     level: `${subject} held up well from the first half to the second.`,
@@ -47,7 +50,7 @@ function writeEvenness({pacing, type, unit}: RunFacts): string | null {
   const {slowest} = pacing;
   return pacing.evenness === 'even'
     ? `There was little between your fastest and slowest ${lapName}.`
-    : `There is time to gain in ${lapName} ${slowest.index}, your slowest at ${formatUnitPace(slowest.paceSec, unit)}.`;
+    : `There is time to gain in ${lapName} ${slowest.index}, your slowest at ${formatPaceWithUnit(slowest.paceSec, unit)}.`;
 }
 
 function writeSuggestion({nextPace, type, unit}: RunFacts): string {
@@ -56,7 +59,7 @@ function writeSuggestion({nextPace, type, unit}: RunFacts): string {
   }
   const scope =
     type === 'steady' ? 'from start to finish' : 'in each work segment';
-  return `Next time, try holding ${formatUnitPace(nextPace.paceSec, unit)} ${scope}.`;
+  return `Next time, try holding ${formatPaceWithUnit(nextPace.paceSec, unit)} ${scope}.`;
 }
 
 /** Stands in for the language model with sentence templates. */

@@ -1,7 +1,7 @@
 import {
   formatDistance,
   formatElapsedTime,
-  formatPace,
+  formatPaceWithUnit,
 } from '../../src/domain/format';
 import type {Unit} from '../../src/domain/units';
 import type {NextPace} from './nextPace';
@@ -17,10 +17,6 @@ const NEXT_PACE_REASONS: Record<NextPace['reason'], string> = {
   adjustTarget: 'halfway between the target and the pace that was run',
 };
 
-export function formatUnitPace(paceSec: number, unit: Unit): string {
-  return `${formatPace(paceSec)}/${unit}`;
-}
-
 function formatPaceDifference(differenceSec: number, unit: Unit): string {
   return `${Math.round(Math.abs(differenceSec))} sec/${unit}`;
 }
@@ -32,8 +28,8 @@ function describeTotals(facts: RunFacts): string[] {
     `Distance: ${formatDistance(facts.distanceM, unit)} ${unit}`,
     `Moving time: ${formatElapsedTime(facts.movingSec)}`,
     avgPaceSec === null
-      ? 'Average pace: none, too little distance was recorded'
-      : `Average pace of the whole run: ${formatUnitPace(avgPaceSec, unit)}`,
+      ? 'Average pace: none, too little running was recorded'
+      : `Average pace of the whole run: ${formatPaceWithUnit(avgPaceSec, unit)}`,
     `Off-pace cues (reminders to speed up or slow down): ${facts.offPaceCues}`,
   ];
 }
@@ -48,24 +44,24 @@ function describePacing({pacing, type, unit}: RunFacts): string[] {
     type === 'steady' ? 'the full splits' : 'the main work segments';
   return [
     `Evenness of ${scope}: ${pacing.evenness}`,
-    `Fastest of ${scope}: ${lapName} ${fastest.index} at ${formatUnitPace(fastest.paceSec, unit)}`,
-    `Slowest of ${scope}: ${lapName} ${slowest.index} at ${formatUnitPace(slowest.paceSec, unit)}`,
+    `Fastest of ${scope}: ${lapName} ${fastest.index} at ${formatPaceWithUnit(fastest.paceSec, unit)}`,
+    `Slowest of ${scope}: ${lapName} ${slowest.index} at ${formatPaceWithUnit(slowest.paceSec, unit)}`,
     `Difference between fastest and slowest: ${formatPaceDifference(slowest.paceSec - fastest.paceSec, unit)}`,
-    `First half of ${scope}: ${formatUnitPace(firstHalfPaceSec, unit)}`,
-    `Second half of ${scope}: ${formatUnitPace(secondHalfPaceSec, unit)} (${pacing.trend})`,
+    `First half of ${scope}: ${formatPaceWithUnit(firstHalfPaceSec, unit)}`,
+    `Second half of ${scope}: ${formatPaceWithUnit(secondHalfPaceSec, unit)} (${pacing.trend})`,
     `Difference between the halves: ${formatPaceDifference(secondHalfPaceSec - firstHalfPaceSec, unit)}`,
   ];
 }
 
 function describeWorkSegment(segment: WorkSegment, unit: Unit): string {
   const {index, distanceM, sec, paceSec, target} = segment;
-  const result = `Work segment ${index}: ${Math.round(distanceM)} meters in ${formatElapsedTime(sec)} at ${formatUnitPace(paceSec, unit)}`;
+  const result = `Work segment ${index}: ${Math.round(distanceM)} meters in ${formatElapsedTime(sec)} at ${formatPaceWithUnit(paceSec, unit)}`;
   if (target === null) {
     return `${result}, no target`;
   }
   return [
     result,
-    `target ${formatUnitPace(target.paceSec, unit)}`,
+    `target ${formatPaceWithUnit(target.paceSec, unit)}`,
     `difference ${formatPaceDifference(target.deviationSec, unit)} (${target.outcome})`,
     `in range ${Math.round(target.inRangePct)}% of the time`,
   ].join(', ');
@@ -108,7 +104,7 @@ function describeNextPace({nextPace, type, unit}: RunFacts): string {
     type === 'steady' ? 'Pace to try next' : 'Work pace to try next';
   return nextPace === null
     ? `${label}: none`
-    : `${label}: ${formatUnitPace(nextPace.paceSec, unit)} (${NEXT_PACE_REASONS[nextPace.reason]})`;
+    : `${label}: ${formatPaceWithUnit(nextPace.paceSec, unit)} (${NEXT_PACE_REASONS[nextPace.reason]})`;
 }
 
 /** Returns one fact per line. A summary may quote only the times in this text. */

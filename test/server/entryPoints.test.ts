@@ -1,6 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setTimeout as delay} from 'node:timers/promises';
 import {createSummaryClient} from '../../src/services/summaryClient';
 import {
   createCertificateChain,
@@ -34,7 +35,9 @@ describe('the configured server', () => {
 
   beforeEach(async () => {
     keyDirectory = mkdtempSync(join(tmpdir(), 'evenstride-'));
-    model = await startLoopbackServer(() => createCompletion('An even run.'));
+    model = await startLoopbackServer(() =>
+      delay(200, createCompletion('An even run.')),
+    );
     server = await startServerProcess(
       'server/main.ts',
       createServerEnvironment(keyDirectory, chain, model.url),
@@ -60,8 +63,14 @@ describe('the configured server', () => {
     });
   });
 
-  test('exits with code 0 on SIGTERM', async () => {
-    expect(await server.stop()).toBe(0);
+  test('answers the request in progress on SIGTERM, then exits', async () => {
+    const summary = requestSummary(server, signTransaction(chain));
+    await model.waitForRequest();
+
+    expect(await Promise.all([summary, server.stop()])).toEqual([
+      'An even run.',
+      0,
+    ]);
   });
 });
 

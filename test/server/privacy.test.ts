@@ -65,7 +65,7 @@ test('sends the model no receipt and no client address', async () => {
   await server.postSummary(run, {headers: {'X-Forwarded-For': '203.0.113.7'}});
 
   const modelRequests = JSON.stringify(server.model.requests);
-  expect(modelRequests).toContain('6:05/km');
+  expect(modelRequests).toContain('6:05 /km');
   expect(modelRequests).not.toContain(DEV_RECEIPT);
   expect(modelRequests).not.toContain('203.0.113.7');
 });

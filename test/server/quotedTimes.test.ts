@@ -1,6 +1,7 @@
 import {findUnsupportedTimes} from '../../server/summary/quotedTimes';
 
-const FACTS = 'Time: 1:02:03\nPace: 6:05/km\nDifference: 25 sec/km\nWork: 1:30';
+const FACTS =
+  'Time: 1:02:03\nPace: 6:05 /km\nDifference: 25 sec/km\nWork: 1:30';
 
 test.each([
   'You averaged 6:05/km.',

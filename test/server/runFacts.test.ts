@@ -72,8 +72,8 @@ describe('average pace', () => {
   });
 
   test.each([
-    ['under 50 m', {distanceM: 49, sec: 18, paceSec: 367}],
-    ['at a near standstill', {distanceM: 60, sec: 600, paceSec: 10_000}],
+    ['under 100 m', {distanceM: 99, sec: 70, paceSec: 707}],
+    ['at a near standstill', {distanceM: 120, sec: 600, paceSec: 5000}],
   ])('is null %s', (_name, split) => {
     expect(computeSingleSplitFacts(split).avgPaceSec).toBeNull();
   });
