@@ -2,15 +2,29 @@ import {createWorkResultCue} from '../cues/cueSentences';
 import {isReportablePace} from '../format';
 import {calculateInRangePct} from './paceBand';
 import {calculateSpanPaceSec, calculateSpanSec} from './progress';
-import type {EndedSegment, RunUpdate} from './runState';
+import type {EndedSegment, RunState, RunUpdate} from './runState';
 import {addCue, patchRun} from './runUpdate';
 import {interpolateDistanceM} from './sampleWindow';
+
+/** Interpolates for a segment that ended by time or by a skip. */
+function getEndDistanceM(
+  {samples, lastSegmentEnd: start}: RunState,
+  {segment, end}: EndedSegment,
+): number {
+  const hasEndedByDistance =
+    segment.measure === 'distance' &&
+    end.distanceM >= start.distanceM + segment.amount;
+  const distanceM =
+    hasEndedByDistance || samples.length === 0
+      ? end.distanceM
+      : interpolateDistanceM(samples, end.timestampMs);
+  return Math.max(start.distanceM, distanceM);
+}
 
 /** Moves `endedSegment`, the oldest one, to the results. */
 function recordResult(
   update: RunUpdate,
   endedSegment: EndedSegment,
-  endDistanceM: number,
 ): RunUpdate {
   const {
     segmentResults,
@@ -20,7 +34,7 @@ function recordResult(
   } = update.run;
   const end = {
     ...endedSegment.end,
-    distanceM: Math.max(start.distanceM, endDistanceM),
+    distanceM: getEndDistanceM(update.run, endedSegment),
   };
   const result = {
     order: segmentResults.length + 1,
@@ -59,16 +73,10 @@ export function recordSegmentResults(
   untilMs: number,
   {isAnnounced}: {isAnnounced: boolean},
 ): RunUpdate {
-  const {samples, endedSegments} = update.run;
-  return endedSegments
+  return update.run.endedSegments
     .filter(({end}) => end.timestampMs <= untilMs)
     .reduce((current, endedSegment) => {
-      const {segment, end} = endedSegment;
-      const endDistanceM =
-        segment.measure === 'time' && samples.length > 0
-          ? interpolateDistanceM(samples, end.timestampMs)
-          : end.distanceM;
-      const recorded = recordResult(current, endedSegment, endDistanceM);
+      const recorded = recordResult(current, endedSegment);
       return isAnnounced ? announceLastResult(recorded) : recorded;
     }, update);
 }

@@ -267,6 +267,22 @@ describe('skipping', () => {
     ]);
   });
 
+  test('in a GPS gap interpolates the distance of the skipped segment', () => {
+    const points = removePoints(generateTrack([runFor(90, 300)]), 3, 80);
+    const plan = buildIntervals(
+      1,
+      buildDistanceSegment('work', 400),
+      buildDistanceSegment('recover', 50),
+    );
+    expect(
+      replayTrack(points, plan, [{elapsedSec: 60, type: 'skipSegment'}])
+        .segmentResults,
+    ).toMatchObject([
+      {sec: 60, avgPaceSec: 300},
+      {sec: 15, avgPaceSec: 300},
+    ]);
+  });
+
   test('ends an auto-pause, so that a timed recovery counts down', () => {
     const driver = createRunDriver(MINUTE_INTERVALS).sendLegs([
       runFor(30, 300),
