@@ -34,6 +34,12 @@ export const buildDistanceSegment = (...fields) => ({
   measure: 'distance',
 });
 
+export const MINUTE_INTERVALS = buildIntervals(
+  3,
+  buildTimedSegment('work', 60, 300),
+  buildTimedSegment('recover', 60),
+);
+
 export const runFor = (durationSec, paceSecPerKm) => ({
   durationSec,
   speedMps: 1000 / paceSecPerKm,
