@@ -1,4 +1,5 @@
 import {createDatabase} from './database/database';
+import {createOrderedStorage} from './database/orderedStorage';
 import type {Services} from './services/services';
 import {dropPaceCue} from './store/runSlice';
 import {type AppStore, createStore} from './store/store';
@@ -22,6 +23,8 @@ export function startRuntime(services: Services): Runtime {
   const dependencies = {
     ...services,
     database: createDatabase(services.sqlDriver),
+    keyValueStorage: createOrderedStorage(services.keyValueStorage),
+    activeSummaryRequests: new Set<string>(),
   };
   const store = createStore(dependencies);
   const cueQueue = createCueQueue({

@@ -92,7 +92,7 @@ export function writeActivityText(
   {name, notes}: ActivityText,
 ): Promise<void> {
   return database.executeBatch([
-    buildUpdate('activities', activityId, {name, notes}),
+    buildUpdate('activities', {id: activityId}, {name, notes}),
   ]);
 }
 

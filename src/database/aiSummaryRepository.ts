@@ -1,15 +1,24 @@
 import type {SummaryFailureReason} from '../services/summaryClient';
 import type {Database} from './database';
-import {buildInsert} from './statements';
+import {buildInsert, buildUpdate} from './statements';
 
-export interface AiSummary {
-  activityId: string;
+export interface SummaryOutcome {
   status: 'pending' | 'ready' | 'failed';
   /** Empty unless `status` is 'ready'. */
   text: string;
   /** Null unless `status` is 'failed'. */
   failureReason: SummaryFailureReason | null;
+}
+
+export interface AiSummary extends SummaryOutcome {
+  activityId: string;
   createdAtMs: number;
+}
+
+export function createFailedOutcome(
+  failureReason: SummaryFailureReason,
+): SummaryOutcome {
+  return {status: 'failed', text: '', failureReason};
 }
 
 export async function loadAiSummary(
@@ -23,30 +32,41 @@ export async function loadAiSummary(
   return summary ?? null;
 }
 
-export function writeAiSummary(
+export function writePendingSummary(
   database: Database,
-  summary: AiSummary,
+  activityId: string,
+  createdAtMs: number,
 ): Promise<void> {
+  const summary: AiSummary = {
+    activityId,
+    createdAtMs,
+    status: 'pending',
+    text: '',
+    failureReason: null,
+  };
   return database.executeBatch([
     buildInsert('aiSummaries', summary, 'REPLACE'),
   ]);
 }
 
-/**
- * Marks the requests that ended with the previous process as failed. It reads
- * first, so an ordinary launch writes nothing and works on a full disk.
- */
-export async function failPendingAiSummaries(
+/** Has no effect if the activity was deleted during the request. */
+export function writeSummaryOutcome(
   database: Database,
+  activityId: string,
+  outcome: SummaryOutcome,
 ): Promise<void> {
-  const pendingSummaries = await database.query<AiSummary>(
-    "SELECT * FROM aiSummaries WHERE status = 'pending'",
-  );
-  for (const summary of pendingSummaries) {
-    await writeAiSummary(database, {
-      ...summary,
-      status: 'failed',
-      failureReason: 'timeout',
-    });
-  }
+  return database.executeBatch([
+    buildUpdate('aiSummaries', {activityId}, outcome),
+  ]);
+}
+
+/** Marks the requests that ended with the previous process as failed. */
+export function failPendingAiSummaries(database: Database): Promise<void> {
+  return database.executeBatch([
+    buildUpdate(
+      'aiSummaries',
+      {status: 'pending'},
+      createFailedOutcome('timeout'),
+    ),
+  ]);
 }

@@ -36,7 +36,7 @@ export function writeRunProgress(
   const json = serializeCheckpoint(progress.run);
   return database.executeBatch([
     buildInsert('activities', progress.activity, 'IGNORE'),
-    buildUpdate('activities', activityId, activityFields),
+    buildUpdate('activities', {id: activityId}, activityFields),
     ...progress.newTrackPoints.map(point =>
       buildInsert('trackPoints', {activityId, ...point}, 'IGNORE'),
     ),
@@ -55,7 +55,7 @@ export function markRunSaved(
   activityId: string,
 ): Promise<void> {
   return database.executeBatch([
-    buildUpdate('activities', activityId, {state: 'saved'}),
+    buildUpdate('activities', {id: activityId}, {state: 'saved'}),
     ['DELETE FROM runCheckpoints WHERE activityId = ?', [activityId]],
   ]);
 }

@@ -20,14 +20,20 @@ export function buildInsert<Row extends Columns<Row>>(
   ];
 }
 
+function listEqualities(row: object): string[] {
+  return Object.keys(row).map(column => `"${column}" = ?`);
+}
+
+/** Applies `changes` to the rows whose columns equal those of `filter`. */
 export function buildUpdate<Row extends Columns<Row>>(
   table: string,
-  id: string,
+  filter: Record<string, string>,
   changes: Row,
 ): SqlStatement {
-  const assignments = Object.keys(changes).map(column => `"${column}" = ?`);
+  const assignments = listEqualities(changes).join(', ');
+  const condition = listEqualities(filter).join(' AND ');
   return [
-    `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`,
-    [...Object.values<SqlValue>(changes), id],
+    `UPDATE ${table} SET ${assignments} WHERE ${condition}`,
+    [...Object.values<SqlValue>(changes), ...Object.values(filter)],
   ];
 }

@@ -1,10 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-type LaunchStatus = 'loading' | 'ready' | 'failed';
+type LaunchStatus = 'idle' | 'loading' | 'ready' | 'failed';
 
 export const launchSlice = createSlice({
   name: 'launch',
-  initialState: 'loading' as LaunchStatus,
+  initialState: 'idle' as LaunchStatus,
   reducers: {
     setLaunchStatus: (_, {payload}: PayloadAction<LaunchStatus>) => payload,
   },

@@ -3,6 +3,7 @@ import {type Entitlement, isPremiumActive} from '../domain/entitlement';
 import type {PurchaseResult} from '../services/billing';
 import {setEntitlement} from './entitlementSlice';
 import type {AppThunk} from './store';
+import {applyTimeout} from './timeout';
 
 const RENEWAL_CHECK_TIMEOUT_MS = 4000;
 
@@ -25,11 +26,15 @@ export function refreshEntitlement(): AppThunk<boolean> {
   return async (dispatch, getState, {billing}) => {
     const cachedEntitlement = getState().entitlement;
     const entitlement = await billing.getEntitlement().catch(() => null);
-    // A purchase that completed during the request is newer than this answer.
-    if (entitlement && getState().entitlement === cachedEntitlement) {
-      await dispatch(cacheEntitlement(entitlement));
+    if (entitlement === null) {
+      return false;
     }
-    return entitlement !== null;
+    // Another answer arrived during the request, and either could be the newer.
+    if (getState().entitlement !== cachedEntitlement) {
+      return dispatch(refreshEntitlement());
+    }
+    await dispatch(cacheEntitlement(entitlement));
+    return true;
   };
 }
 
@@ -39,14 +44,12 @@ export function checkPremium(): AppThunk<PremiumStatus> {
     const isActive = () =>
       isPremiumActive(getState().entitlement, clock.getWallMs());
     if (getState().entitlement.premium && !isActive()) {
-      const hasAnswer = await new Promise<boolean>(resolve => {
-        const cancelTimeout = clock.setTimeout(
-          () => resolve(false),
-          RENEWAL_CHECK_TIMEOUT_MS,
-        );
-        dispatch(refreshEntitlement()).then(resolve).finally(cancelTimeout);
-      });
-      if (!hasAnswer) {
+      const hasAnswer = await applyTimeout(
+        dispatch(refreshEntitlement()),
+        clock,
+        RENEWAL_CHECK_TIMEOUT_MS,
+      ).catch(() => false);
+      if (!hasAnswer && !isActive()) {
         return 'unconfirmed';
       }
     }

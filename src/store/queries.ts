@@ -6,7 +6,11 @@ import {
   loadTrackSamples,
   loadTrendActivities,
 } from '../database/activityRepository';
-import {type AiSummary, loadAiSummary} from '../database/aiSummaryRepository';
+import {
+  type AiSummary,
+  createFailedOutcome,
+  loadAiSummary,
+} from '../database/aiSummaryRepository';
 import {loadPlans} from '../database/planRepository';
 import type {Activity, ActivityReport} from '../domain/activity';
 import {
@@ -119,8 +123,14 @@ export const queries = createApi({
     getAiSummary: build.query<AiSummary | null, string>({
       query:
         activityId =>
-        ({database}) =>
-          loadAiSummary(database, activityId),
+        async ({database, activeSummaryRequests}) => {
+          const isActive = activeSummaryRequests.has(activityId);
+          const summary = await loadAiSummary(database, activityId);
+          // The row stays 'pending' when the write of its outcome fails.
+          return summary?.status === 'pending' && !isActive
+            ? {...summary, ...createFailedOutcome('timeout')}
+            : summary;
+        },
       providesTags: ['AiSummaries'],
     }),
   }),

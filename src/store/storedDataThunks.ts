@@ -20,13 +20,22 @@ function createLocaleProfile(device: Device): Profile {
 
 /** Loads what the first screen needs. Runs once a process, and again after a failure. */
 export function loadStoredData(): AppThunk {
-  return async (dispatch, _, {database, keyValueStorage, device, clock}) => {
+  return async (
+    dispatch,
+    getState,
+    {database, keyValueStorage, device, clock},
+  ) => {
+    const {launch} = getState();
+    if (launch === 'loading' || launch === 'ready') {
+      return;
+    }
     dispatch(setLaunchStatus('loading'));
     try {
       const profile = await loadProfile(keyValueStorage);
       const entitlement = await loadEntitlement(database);
       const unsavedRun = await loadUnsavedRun(database);
-      await failPendingAiSummaries(database);
+      // A full disk must not block the launch. The next launch tries again.
+      await failPendingAiSummaries(database).catch(() => undefined);
 
       dispatch(setProfile(profile ?? createLocaleProfile(device)));
       dispatch(setEntitlement(entitlement));

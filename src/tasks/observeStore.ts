@@ -1,3 +1,4 @@
+import type {Unsubscribe} from '../services/subscription';
 import type {AppStore, RootState} from '../store/store';
 
 /** Calls `onChange` after each action that changes the selected value. */
@@ -5,9 +6,9 @@ export function observeStore<Value>(
   store: AppStore,
   selectValue: (state: RootState) => Value,
   onChange: (value: Value) => void,
-): void {
+): Unsubscribe {
   let previousValue = selectValue(store.getState());
-  store.subscribe(() => {
+  return store.subscribe(() => {
     const value = selectValue(store.getState());
     if (value !== previousValue) {
       previousValue = value;

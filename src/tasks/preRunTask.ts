@@ -15,7 +15,7 @@ import {
 } from '../store/preRunSlice';
 import {openRecording} from '../store/recordingSlice';
 import {beginRun} from '../store/runSlice';
-import {selectRunPhase} from '../store/selectors';
+import {selectIsTracking, selectRunPhase} from '../store/selectors';
 import type {TaskContext} from './taskContext';
 
 export const COUNTDOWN_SEC = 5;
@@ -28,6 +28,10 @@ const COUNTDOWN_CUE: Cue = {
 const START_CANCELLED_CUE: Cue = {
   kind: 'startCancelled',
   text: 'No GPS signal. Your run has not started.',
+};
+const START_BLOCKED_CUE: Cue = {
+  kind: 'startCancelled',
+  text: 'Your run has not started. Open Evenstride to continue.',
 };
 
 export interface PreRunTask {
@@ -56,6 +60,9 @@ export function createPreRunTask({
   let statusChangedAtMs = 0;
 
   const getStatus = () => getState().preRun?.status;
+  // A tap can arrive just after the countdown or the timeout has ended.
+  const isAwaitingStart = () =>
+    getState().preRun !== null && selectIsTracking(getState());
 
   function setStatus(status: PreRunStatus): void {
     statusChangedAtMs = clock.getMonotonicMs();
@@ -83,12 +90,20 @@ export function createPreRunTask({
     if (getStatus() === 'needsAccess' || getStatus() === 'timedOut') {
       dispatch(updatePreRun({accuracyM: null}));
       // Android crashes if the foreground service starts while the app is hidden.
-      setStatus(
-        access === 'granted' && device.isAppVisible()
-          ? 'searching'
-          : 'needsAccess',
-      );
+      if (access === 'granted' && device.isAppVisible()) {
+        setStatus('searching');
+      } else {
+        blockStart();
+      }
     }
+  }
+
+  /** Speaks if the app is hidden, since the runner then expects the run to start. */
+  function blockStart(): void {
+    if (!device.isAppVisible()) {
+      cueQueue.enqueue([START_BLOCKED_CUE]);
+    }
+    setStatus('needsAccess');
   }
 
   function handlePoint(point: LocationPoint): void {
@@ -122,7 +137,7 @@ export function createPreRunTask({
 
   function startRun(): void {
     const {preRun} = getState();
-    if (!preRun) {
+    if (!preRun || !isAwaitingStart()) {
       return;
     }
     const {planId, workout} = preRun;
@@ -150,13 +165,21 @@ export function createPreRunTask({
     handlePoint,
     handleTick,
     holdStart() {
-      cueQueue.clear();
-      setStatus('waiting');
+      if (isAwaitingStart()) {
+        cueQueue.clear();
+        setStatus('waiting');
+      }
     },
     cancelStart() {
-      cueQueue.clear();
-      dispatch(closePreRun());
+      if (getState().preRun) {
+        cueQueue.clear();
+        dispatch(closePreRun());
+      }
     },
-    handleAccessLost: () => setStatus('needsAccess'),
+    handleAccessLost() {
+      if (isAwaitingStart()) {
+        blockStart();
+      }
+    },
   };
 }

@@ -1,5 +1,3 @@
-import {deleteActivity} from '../database/activityRepository';
-import {markRunSaved} from '../database/runRepository';
 import type {Cue} from '../domain/cues/cue';
 import type {RunUpdate} from '../domain/run/runState';
 import {refreshLocationAccess} from '../store/locationAccessThunks';
@@ -36,16 +34,20 @@ export function startRecordingTask({
   let recorder: RunRecorder | null = null;
   let hasAnnouncedFailure = false;
 
+  const getPhase = () => selectRunPhase(getState());
+  const isCurrentRun = (activityId: string) =>
+    getState().recording?.header.id === activityId;
+
   function handleWriteResult(isSuccess: boolean): void {
     const isWriteFailing = !isSuccess;
-    if (isWriteFailing !== getState().recording?.isWriteFailing) {
-      dispatch(updateRecording({isWriteFailing}));
+    if (isWriteFailing === getState().recording?.isWriteFailing) {
+      return;
     }
-    if (
-      isWriteFailing &&
-      !hasAnnouncedFailure &&
-      selectRunPhase(getState()) === 'live'
-    ) {
+    dispatch(updateRecording({isWriteFailing}));
+    if (isSuccess) {
+      // The summary's chart may have been read while points were unwritten.
+      dispatch(queries.util.invalidateTags(['Activities']));
+    } else if (!hasAnnouncedFailure && getPhase() === 'live') {
       hasAnnouncedFailure = true;
       cueQueue.enqueue([STORAGE_FAILURE_CUE]);
     }
@@ -53,14 +55,19 @@ export function startRecordingTask({
 
   function handleRunUpdate(update: RunUpdate | null): void {
     const header = getState().recording?.header;
-    if (update && header) {
-      recorder ??= createRunRecorder({
-        database,
-        clock,
-        header,
-        onWriteResult: handleWriteResult,
-      });
-      recorder.recordUpdate(update);
+    if (!update || !header) {
+      return;
+    }
+    recorder ??= createRunRecorder({
+      database,
+      clock,
+      header,
+      onWriteResult: handleWriteResult,
+    });
+    recorder.recordUpdate(update);
+    if (update.run.status === 'finished') {
+      cueQueue.clear();
+    } else {
       cueQueue.enqueue(update.cues);
     }
   }
@@ -78,21 +85,27 @@ export function startRecordingTask({
   return {
     async resumeInterruptedRun() {
       const access = await dispatch(refreshLocationAccess());
-      if (access === 'granted' && device.isAppVisible()) {
+      if (
+        access === 'granted' &&
+        device.isAppVisible() &&
+        getPhase() === 'interrupted'
+      ) {
         dispatch(resumeRun(clock.getMonotonicMs()));
         dispatch(updateRecording({isInterrupted: false}));
       }
     },
     async saveRun(activityId) {
-      dispatch(finishRun(clock.getMonotonicMs()));
-      await recorder?.flush();
-      await markRunSaved(database, activityId);
-      closeRun();
+      if (isCurrentRun(activityId)) {
+        dispatch(finishRun(clock.getMonotonicMs()));
+        await recorder?.save();
+        closeRun();
+      }
     },
     async discardRun(activityId) {
-      await recorder?.stop();
-      await deleteActivity(database, activityId);
-      closeRun();
+      if (isCurrentRun(activityId)) {
+        await recorder?.discard();
+        closeRun();
+      }
     },
   };
 }

@@ -1,5 +1,7 @@
+import {deleteActivity} from '../database/activityRepository';
 import type {Database} from '../database/database';
-import {writeRunProgress} from '../database/runRepository';
+import {markRunSaved, writeRunProgress} from '../database/runRepository';
+import {createSerialQueue} from '../database/serialQueue';
 import type {TrackPoint} from '../domain/location';
 import {type ActivityHeader, createActivity} from '../domain/recordedActivity';
 import type {RunState, RunUpdate} from '../domain/run/runState';
@@ -10,12 +12,11 @@ const WRITE_INTERVAL_MS = 2000;
 /** Bounds the cost of a retry, however long writes have been failing. */
 const MAX_POINTS_PER_WRITE = 300;
 
+/** Writes nothing more once `save` or `discard` has succeeded. Either can be retried. */
 export interface RunRecorder {
   recordUpdate(update: RunUpdate): void;
-  /** Writes everything recorded so far. After a rejection it is still buffered. */
-  flush(): Promise<void>;
-  /** Waits for the write in progress and cancels any retry. */
-  stop(): Promise<void>;
+  save(): Promise<void>;
+  discard(): Promise<void>;
 }
 
 interface RunRecorderOptions {
@@ -25,6 +26,10 @@ interface RunRecorderOptions {
   onWriteResult(isSuccess: boolean): void;
 }
 
+function isRecording(run: RunState | null): boolean {
+  return run?.status === 'running' || run?.status === 'autoPaused';
+}
+
 /** Persists one run, from its start or its recovery. */
 export function createRunRecorder({
   database,
@@ -32,19 +37,20 @@ export function createRunRecorder({
   header,
   onWriteResult,
 }: RunRecorderOptions): RunRecorder {
-  // A fixed offset keeps the points in order when the phone's clock changes.
-  const wallOffsetMs =
-    Math.max(clock.getWallMs(), header.endedAtMs) - clock.getMonotonicMs();
-  const toWallMs = (monotonicMs: number) =>
-    Math.round(monotonicMs + wallOffsetMs);
-
+  const enqueueWrite = createSerialQueue();
   const unwrittenPoints: TrackPoint[] = [];
   let latestRun: RunState | null = null;
   let writtenRun: RunState | null = null;
   let endedAtMs = header.endedAtMs;
+  // Recovery emits the points held in the checkpoint, which end at `endedAtMs`.
+  let wallOffsetMs = endedAtMs - clock.getMonotonicMs();
   let lastFlushMs = clock.getMonotonicMs();
-  let writeQueue = Promise.resolve();
   let cancelRetry: CancelTimer | null = null;
+  let isClosed = false;
+
+  function convertToWallMs(monotonicMs: number): number {
+    return Math.round(monotonicMs + wallOffsetMs);
+  }
 
   async function writeChanges(): Promise<void> {
     while (
@@ -65,48 +71,64 @@ export function createRunRecorder({
       unwrittenPoints.splice(0, newTrackPoints.length);
       writtenRun = run;
     }
+    onWriteResult(true);
   }
 
-  function handleWriteResult(isSuccess: boolean): void {
-    cancelRetry?.();
-    cancelRetry = isSuccess ? null : clock.setTimeout(flush, WRITE_INTERVAL_MS);
-    onWriteResult(isSuccess);
-  }
-
-  function flush(): Promise<void> {
+  function flushChanges(): void {
     lastFlushMs = clock.getMonotonicMs();
-    const write = writeQueue.then(writeChanges);
-    writeQueue = write.then(
-      () => handleWriteResult(true),
-      () => handleWriteResult(false),
-    );
-    return write;
+    void enqueueWrite(async () => {
+      if (isClosed) {
+        return;
+      }
+      cancelRetry?.();
+      try {
+        await writeChanges();
+      } catch {
+        cancelRetry = clock.setTimeout(flushChanges, WRITE_INTERVAL_MS);
+        onWriteResult(false);
+      }
+    });
   }
 
   function recordUpdate({run, cues, trackPoints}: RunUpdate): void {
-    // A cue is stored at once, so that recovery does not repeat it.
-    const isUrgent = cues.length > 0 || run.status !== latestRun?.status;
     const nowMs = clock.getMonotonicMs();
+    const previousRun = latestRun;
     latestRun = run;
+    if (isRecording(run) && !isRecording(previousRun)) {
+      // It never decreases, so points stay in order when the wall clock goes back.
+      wallOffsetMs = Math.max(wallOffsetMs, clock.getWallMs() - nowMs);
+    }
+    if (isRecording(run) || isRecording(previousRun)) {
+      endedAtMs = convertToWallMs(nowMs);
+    }
     for (const point of trackPoints) {
-      unwrittenPoints.push({
-        ...point,
-        timestampMs: toWallMs(point.timestampMs),
-      });
+      const timestampMs = convertToWallMs(point.timestampMs);
+      unwrittenPoints.push({...point, timestampMs});
     }
-    if (run.status === 'running' || run.status === 'autoPaused') {
-      endedAtMs = toWallMs(nowMs);
-    }
+    // A cue is stored at once, so that recovery does not repeat it.
+    const isUrgent = cues.length > 0 || run.status !== previousRun?.status;
     if (isUrgent || nowMs - lastFlushMs >= WRITE_INTERVAL_MS) {
-      void flush();
+      flushChanges();
     }
   }
 
-  async function stop(): Promise<void> {
-    cancelRetry?.();
-    await writeQueue;
-    cancelRetry?.();
+  function closeRecorder(finalWrite: () => Promise<void>): Promise<void> {
+    return enqueueWrite(async () => {
+      if (!isClosed) {
+        await finalWrite();
+        isClosed = true;
+        cancelRetry?.();
+      }
+    });
   }
 
-  return {recordUpdate, flush, stop};
+  return {
+    recordUpdate,
+    save: () =>
+      closeRecorder(async () => {
+        await writeChanges();
+        await markRunSaved(database, header.id);
+      }),
+    discard: () => closeRecorder(() => deleteActivity(database, header.id)),
+  };
 }
