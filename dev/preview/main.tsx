@@ -20,7 +20,7 @@ function startPreview(): void {
       <PhoneFrame>
         <App runtime={runtime} />
       </PhoneFrame>
-      <Panel services={services} />
+      <Panel services={services} runtime={runtime} />
     </Provider>,
   );
 }

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
+import type {Runtime} from '../../../src/runtime';
 import type {PreviewServices} from '../services/previewServices';
 import CueSection from './CueSection';
+import HistorySection from './HistorySection';
 import NotificationSection from './NotificationSection';
 import PermissionSection from './PermissionSection';
 import PhoneSection from './PhoneSection';
@@ -9,9 +11,10 @@ import RunnerSection from './RunnerSection';
 
 interface PanelProps {
   services: PreviewServices;
+  runtime: Runtime;
 }
 
-const Panel = ({services}: PanelProps): ReactElement => (
+const Panel = ({services, runtime}: PanelProps): ReactElement => (
   <aside className="panel" aria-labelledby="panel-title">
     <h1 id="panel-title">Simulator</h1>
     <div className="panel-column">
@@ -27,6 +30,7 @@ const Panel = ({services}: PanelProps): ReactElement => (
         billing={services.billing}
         onAccountChange={services.device.returnToForeground}
       />
+      <HistorySection runtime={runtime} />
       <PhoneSection services={services} />
     </div>
   </aside>
