@@ -74,6 +74,7 @@ export const textStyles = {
   stat: {fontSize: fontSizes.stat, fontWeight: 'bold', color: colors.text},
   title: {fontSize: fontSizes.xxl, fontWeight: 'bold', color: colors.text},
   heading: {fontSize: fontSizes.xl, fontWeight: 'bold', color: colors.text},
+  cardTitle: {fontSize: fontSizes.lg, fontWeight: 'bold', color: colors.text},
   strong: {fontSize: fontSizes.md, fontWeight: 'bold', color: colors.text},
   body: {fontSize: fontSizes.md, color: colors.textBody},
   caption: {fontSize: fontSizes.sm, color: colors.textSecondary},

@@ -14,7 +14,7 @@ const Card = ({title, note, children}: CardProps): ReactElement => (
   <View style={styles.card}>
     {title !== undefined && (
       <View style={styles.header}>
-        <AppText variant="strong" role="heading">
+        <AppText variant="cardTitle" role="heading">
           {title}
         </AppText>
         {note !== undefined && <AppText variant="caption">{note}</AppText>}

@@ -32,7 +32,7 @@ const SliderField = ({
 
   return (
     <View>
-      <ValueRow label={label} value={valueText} />
+      <ValueRow label={label} value={valueText} labelVariant="strong" />
       <View style={styles.controls}>
         <IconButton
           icon="minus"

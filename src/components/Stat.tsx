@@ -28,7 +28,11 @@ const Stat = ({
     accessible
     role="group"
     aria-label={description}
-    style={[styles.stat, appearance !== 'inline' && styles.tile]}>
+    style={[
+      styles.stat,
+      appearance !== 'inline' && styles.tile,
+      appearance === 'largeTile' && styles.equalWidth,
+    ]}>
     <AppText
       variant={appearance === 'largeTile' ? 'stat' : 'heading'}
       numberOfLines={1}
@@ -46,7 +50,8 @@ const Stat = ({
 );
 
 const styles = StyleSheet.create({
-  stat: {...sharedStyles.centered, flex: 1},
+  stat: {...sharedStyles.centered, flexGrow: 1, flexShrink: 1, minWidth: '26%'},
+  equalWidth: {flexBasis: 0},
   tile: {
     ...sharedStyles.shadow,
     paddingVertical: spacing.sm,

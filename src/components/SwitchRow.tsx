@@ -13,6 +13,7 @@ const SwitchRow = ({label, value, onChange}: SwitchRowProps): ReactElement => (
   <View style={styles.row}>
     <AppText
       aria-hidden
+      variant="strong"
       suppressHighlighting
       onPress={() => onChange(!value)}
       style={styles.label}>
@@ -24,7 +25,7 @@ const SwitchRow = ({label, value, onChange}: SwitchRowProps): ReactElement => (
       onValueChange={onChange}
       hitSlop={spacing.md}
       trackColor={{false: colors.inputBorder, true: colors.primary}}
-      thumbColor={colors.row}
+      thumbColor={value ? colors.accent : colors.card}
     />
   </View>
 );

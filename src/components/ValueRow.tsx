@@ -6,11 +6,18 @@ import AppText from './AppText';
 interface ValueRowProps {
   label: string;
   value: string;
+  labelVariant?: 'body' | 'strong';
 }
 
-const ValueRow = ({label, value}: ValueRowProps): ReactElement => (
+const ValueRow = ({
+  label,
+  value,
+  labelVariant,
+}: ValueRowProps): ReactElement => (
   <View accessible style={sharedStyles.row}>
-    <AppText style={sharedStyles.fill}>{label}</AppText>
+    <AppText variant={labelVariant} style={sharedStyles.fill}>
+      {label}
+    </AppText>
     <AppText variant="strong" color={colors.primary} style={styles.value}>
       {value}
     </AppText>

@@ -28,7 +28,9 @@ function selectWarning(state: RootState): string | null {
     state.locationAccess.foreground !== 'granted' &&
     selectRunView(state)?.gpsStatus === 'lost'
   ) {
-    return "Turn on precise location in your phone's settings.";
+    return state.locationAccess.foreground === 'locationOff'
+      ? "Location is off. Turn it on in your phone's settings."
+      : "Allow precise location in your phone's settings.";
   }
   return state.locationAccess.canTrackInBackground
     ? null

@@ -4,7 +4,7 @@ import type {WeekTotals} from '../../domain/trends';
 import type {Unit} from '../../domain/units';
 
 const MAX_INTERVAL_COUNT = 4;
-const WEEKS_PER_TICK = 3;
+const WEEKS_PER_TICK = 4;
 
 const PACE_TICK_STEPS_SEC = [15, 30, 60, 120, 300, 600, 1200];
 const DISTANCE_TICK_STEPS = [0.1, 0.25, 0.5, 1, 2, 5, 10, 20, 50, 100];
@@ -43,10 +43,10 @@ function createAxis(
   return {start: firstIndex * step, end: lastIndex * step, ticks};
 }
 
-/** Returns an axis on which a faster pace is higher. */
+/** Returns an axis on which a faster pace is higher and no pace lies on an edge. */
 export function createPaceAxis(pacesSec: number[]): Axis {
   const {start, end, ticks} = createAxis(
-    pacesSec,
+    [Math.min(...pacesSec) - 1, Math.max(...pacesSec) + 1],
     PACE_TICK_STEPS_SEC,
     formatElapsedTime,
   );

@@ -4,7 +4,7 @@ import {
   formatSegmentDistance,
   formatShortDistance,
 } from '../format';
-import type {Unit} from '../units';
+import {METERS_PER_UNIT, type Unit} from '../units';
 import type {PlanSettings, PlanType, Segment, SegmentKind} from './plan';
 import {estimateIntervalPlan} from './planEstimate';
 
@@ -32,7 +32,8 @@ export function formatSegmentAmount(
 /** Returns "about 30 min, 5.2 km". */
 export function formatPlanEstimate(plan: PlanSettings): string {
   const {durationSec, distanceM} = estimateIntervalPlan(plan);
-  return `about ${Math.ceil(durationSec / 60)} min, ${formatShortDistance(distanceM, plan.unit)}`;
+  const unitCount = (distanceM / METERS_PER_UNIT[plan.unit]).toFixed(1);
+  return `about ${Math.ceil(durationSec / 60)} min, ${unitCount} ${plan.unit}`;
 }
 
 /** Returns "Steady · 6:30 /km · 5 km" or "Interval · about 30 min, 5.2 km". */

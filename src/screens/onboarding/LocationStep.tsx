@@ -25,7 +25,7 @@ const LocationStep = ({onBack, onFinish}: LocationStepProps): ReactElement => {
     <OnboardingStep
       stepNumber={3}
       question="Your coach needs your location"
-      explanation="Your phone will ask twice. Location is used only for your runs and never leaves this phone."
+      explanation="It is used only during your runs and never leaves this phone. Your phone will ask for:"
       onBack={onBack}
       nextControl={
         <Button

@@ -10,6 +10,7 @@ const STEP_COUNT = 3;
 
 interface OnboardingStepProps {
   stepNumber: number;
+  illustration?: ReactNode;
   question: string;
   explanation: string;
   onBack?: () => void;
@@ -20,6 +21,7 @@ interface OnboardingStepProps {
 
 const OnboardingStep = ({
   stepNumber,
+  illustration,
   question,
   explanation,
   onBack,
@@ -43,6 +45,7 @@ const OnboardingStep = ({
         <AppText
           variant="caption"
           isCentered>{`Step ${stepNumber} of ${STEP_COUNT}`}</AppText>
+        {illustration}
         <AppText variant="title" role="heading" isCentered>
           {question}
         </AppText>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FeatureRow from '../../components/FeatureRow';
+import Logo from '../../components/Logo';
 import OptionGrid from '../../components/OptionGrid';
 import OptionTile from '../../components/OptionTile';
 import RoundButton from '../../components/RoundButton';
@@ -18,11 +18,23 @@ interface UnitStepProps {
 const UnitStep = ({unit, onChange, onNext}: UnitStepProps): ReactElement => (
   <OnboardingStep
     stepNumber={1}
+    illustration={<Logo />}
     question="Welcome to Evenstride"
-    explanation="Tap once, pocket your phone and run."
+    explanation="How do you measure your runs?"
     nextControl={
       <RoundButton icon="arrow-right" label="Next" onPress={onNext} />
     }>
+    <OptionGrid label="Unit">
+      {UNITS.map(option => (
+        <OptionTile
+          key={option}
+          title={UNIT_LABELS[option]}
+          details={[`Pace in min/${option}`]}
+          isSelected={option === unit}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </OptionGrid>
     <Card>
       <FeatureRow
         icon="headphones"
@@ -35,20 +47,6 @@ const UnitStep = ({unit, onChange, onNext}: UnitStepProps): ReactElement => (
         description="Your runs stay on this phone"
       />
     </Card>
-    <AppText variant="heading" role="heading" isCentered>
-      How do you measure your runs?
-    </AppText>
-    <OptionGrid label="Unit">
-      {UNITS.map(option => (
-        <OptionTile
-          key={option}
-          title={UNIT_LABELS[option]}
-          details={[`Pace per ${option}`]}
-          isSelected={option === unit}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </OptionGrid>
   </OnboardingStep>
 );
 

@@ -78,10 +78,12 @@ const PaywallScreen = ({navigation}: RouteProps<'Paywall'>): ReactElement => {
     <Screen
       header={<ScreenHeader onClose={navigation.goBack} />}
       footer={footer}>
-      <IconCircle icon="crown" />
-      <AppText variant="title" role="heading" isCentered>
-        Evenstride Premium
-      </AppText>
+      <View style={sharedStyles.row}>
+        <IconCircle icon="crown" />
+        <AppText variant="title" role="heading" style={sharedStyles.fill}>
+          Evenstride Premium
+        </AppText>
+      </View>
       <Card>
         <FeatureRow
           icon="stopwatch"

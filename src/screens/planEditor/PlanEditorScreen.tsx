@@ -86,7 +86,7 @@ const PlanEditorScreen = ({
       footer={
         <>
           {isSubmitted && !isValid && (
-            <FieldError message="Not saved yet. Check the messages above." />
+            <FieldError message="Not saved. Check the fields above." />
           )}
           <Button label="Save" isBusy={isSaving} onPress={handleSave} />
         </>

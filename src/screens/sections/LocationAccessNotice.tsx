@@ -47,7 +47,7 @@ const LocationAccessNotice = ({
       return (
         <Notice
           title="Location access is blocked"
-          message="Without it there is no pace or distance. Allow location for Evenstride in your phone's settings."
+          message="Without it there is no pace or distance. In your phone's settings, allow location for Evenstride and check that location services are on."
           actions={[settingsAction]}
         />
       );
