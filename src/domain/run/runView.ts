@@ -7,6 +7,7 @@ import {
 } from './currentPace';
 import {getGpsStatus, type GpsStatus, hasGpsTimedOut} from './gpsSignal';
 import {getPaceBand, type PaceBand} from './paceBand';
+import {calculateSpanPaceSec, getProgress, ZERO_PROGRESS} from './progress';
 import type {RunState, RunStatus} from './runState';
 import {getRunTotals} from './runTotals';
 import {getRemainingAmount} from './segments';
@@ -47,6 +48,14 @@ function getVisiblePaceSec(run: RunState): number | null {
     : null;
 }
 
+/** Ends at the latest point: during a GPS gap, time is ahead of distance. */
+function getMeasuredAveragePaceSec(run: RunState): number {
+  const progress = getProgress(run, run.samples.at(-1)?.timestampMs);
+  return Math.round(
+    calculateSpanPaceSec(ZERO_PROGRESS, progress, run.workout.unit),
+  );
+}
+
 function getGoalView({
   workout: {goalDistanceM},
   distanceM,
@@ -76,7 +85,8 @@ function getSegmentView(run: RunState): SegmentView | null {
 }
 
 export function getRunView(run: RunState): RunView {
-  const {movingSec, distanceM, avgPaceSec} = getRunTotals(run);
+  const {movingSec, distanceM} = getRunTotals(run);
+  const avgPaceSec = getMeasuredAveragePaceSec(run);
   const isPaceVisible = distanceM >= MIN_PACE_DISTANCE_M;
   const currentPaceSec = isPaceVisible ? getVisiblePaceSec(run) : null;
   const targetPaceSec = getTargetPaceSec(run);

@@ -116,3 +116,9 @@ test('shows the current and next segment with what remains', () => {
     completedFraction: 0.25,
   });
 });
+
+test('holds the average pace during a GPS gap', () => {
+  const driver = createRunDriver().sendLegs([runFor(60, 300)]);
+
+  expect(driver.sendEvent('tick', 120).getView().avgPaceSec).toBe(300);
+});
