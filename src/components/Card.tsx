@@ -14,7 +14,7 @@ const Card = ({title, note, children}: CardProps): ReactElement => (
   <View style={styles.card}>
     {title !== undefined && (
       <View style={styles.header}>
-        <AppText variant="cardTitle" role="heading">
+        <AppText variant="cardTitle" role="heading" style={styles.title}>
           {title}
         </AppText>
         {note !== undefined && <AppText variant="caption">{note}</AppText>}
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
+  title: {flexShrink: 1},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {colors, sharedStyles} from '../theme';
+import {colors, sharedStyles, spacing} from '../theme';
 
 export const RING_WIDTH = 10;
 
@@ -49,7 +49,7 @@ const ProgressRing = ({
 };
 
 const styles = StyleSheet.create({
-  ring: {...sharedStyles.centered, alignSelf: 'center'},
+  ring: {...sharedStyles.centered, alignSelf: 'center', gap: spacing.sm},
 });
 
 export default ProgressRing;

@@ -42,7 +42,8 @@ const SliderField = ({
         />
         <Slider
           aria-label={label}
-          aria-valuenow={Math.round(value / step)}
+          // Native accessibility values are integers. The text has the exact value.
+          aria-valuenow={Math.round(value)}
           aria-valuetext={valueText}
           value={value}
           minimumValue={range.min}

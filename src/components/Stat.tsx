@@ -36,7 +36,8 @@ const Stat = ({
     <AppText
       variant={appearance === 'largeTile' ? 'stat' : 'heading'}
       numberOfLines={1}
-      adjustsFontSizeToFit
+      isCentered
+      style={styles.value}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {value}
     </AppText>
@@ -50,7 +51,9 @@ const Stat = ({
 );
 
 const styles = StyleSheet.create({
-  stat: {...sharedStyles.centered, flexGrow: 1, flexShrink: 1, minWidth: '26%'},
+  stat: {...sharedStyles.centered, flexGrow: 1, flexShrink: 1},
+  // Keeps short values in equal columns, and lets a time with hours take more.
+  value: {minWidth: 64},
   equalWidth: {flexBasis: 0},
   tile: {
     ...sharedStyles.shadow,

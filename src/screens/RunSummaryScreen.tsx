@@ -57,7 +57,7 @@ const RunSummaryScreen = (): ReactElement | null => {
       {isWriteFailing && (
         <Notice
           title="This run isn't stored yet"
-          message="Your phone refused the last write. Keep Evenstride running, free up some space, then tap Save."
+          message="Your phone may be out of storage. Keep Evenstride running, free up some space, then tap Save."
         />
       )}
       {isShort && (

@@ -27,7 +27,7 @@ const DefaultPaceOffer = ({
     </Card>
   ) : (
     <Card>
-      <AppText>{`You aimed for ${formatPace(activity.targetPaceSec)} and averaged ${paceText}. Did that feel right?`}</AppText>
+      <AppText>{`You averaged ${paceText} with a target of ${formatPace(activity.targetPaceSec)}. Did that feel right?`}</AppText>
       <Button
         tone="accent"
         label={`Make ${formatPace(paceSec)} my default`}
