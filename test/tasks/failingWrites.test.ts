@@ -150,15 +150,15 @@ test.each([30, 31, 32, 33])(
 test.each(['saveRun', 'discardRun'])(
   'does not reopen a run that is updated during %s',
   async methodName => {
-    const app = await launchOnSlowDisk(1000);
+    const app = await launchOnSlowDisk(3000);
     await app.runAtPace(420, 30);
     await app.finishRun();
-    await app.services.advanceTime(5000);
+    await app.services.advanceTime(10_000);
 
     app[methodName]();
-    await app.services.flushPromises();
+    await app.services.advanceTime(2000);
     app.dispatch(dropPaceCue());
-    await app.services.advanceTime(5000);
+    await app.services.advanceTime(10_000);
 
     expect((await app.relaunch()).getPhase()).toBe('idle');
   },
