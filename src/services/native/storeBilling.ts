@@ -2,6 +2,7 @@ import {
   ErrorCode,
   type EventSubscription,
   initConnection,
+  parseErrorStringToJsonObj,
   type Purchase,
   purchaseErrorListener,
   purchaseUpdatedListener,
@@ -19,13 +20,7 @@ import {
   finishRemainingPurchases,
 } from './storePurchases';
 
-/** The library rejects with an Error and emits a plain object, both of this shape. */
-interface StoreError {
-  code?: ErrorCode;
-  message: string;
-}
-
-const OFFLINE_CODES = new Set<StoreError['code']>([
+const OFFLINE_CODES = new Set<string>([
   ErrorCode.NetworkError,
   ErrorCode.QueryProduct,
   ErrorCode.ServiceDisconnected,
@@ -41,7 +36,8 @@ async function callStore<Result>(
     await initConnection();
     return await operation();
   } catch (error) {
-    const {code, message} = error as StoreError;
+    // Some library functions rethrow the native error, whose message is JSON.
+    const {code, message} = parseErrorStringToJsonObj(error);
     throw new BillingError(
       OFFLINE_CODES.has(code) ? 'offline' : 'refused',
       message,
@@ -112,7 +108,7 @@ export function createStoreBilling(clock: Clock): Billing {
     try {
       return await completePurchase(await showPurchaseSheet(storeProduct));
     } catch (error) {
-      switch ((error as StoreError).code) {
+      switch (parseErrorStringToJsonObj(error).code) {
         case ErrorCode.UserCancelled:
           return {status: 'cancelled'};
         case ErrorCode.DeferredPayment:
@@ -124,9 +120,9 @@ export function createStoreBilling(clock: Clock): Billing {
   }
 
   async function restoreEntitlement(): Promise<Entitlement> {
-    await restorePurchases().catch((error: StoreError) => {
+    await restorePurchases().catch((error: unknown) => {
       // Cancelling the App Store sign-in is not a failure.
-      if (error.code !== ErrorCode.UserCancelled) {
+      if (parseErrorStringToJsonObj(error).code !== ErrorCode.UserCancelled) {
         throw error;
       }
     });

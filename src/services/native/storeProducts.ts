@@ -76,5 +76,8 @@ export async function fetchStoreProducts(): Promise<StoreProduct[]> {
       });
     }
   }
+  if (storeProducts.length === 0) {
+    throw new Error('The store lists none of PRODUCT_IDS');
+  }
   return storeProducts;
 }

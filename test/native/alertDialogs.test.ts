@@ -1,0 +1,29 @@
+import {Alert} from 'react-native';
+import {alertDialogs} from '../../src/services/native/alertDialogs';
+
+function showConfirmation() {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation();
+  const result = alertDialogs.confirmAction({
+    title: 'Discard this run?',
+    message: 'This cannot be undone.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+  });
+  const [, , buttons, options] = alert.mock.lastCall;
+  return {result, buttons, options};
+}
+
+test.each([
+  ['Discard', true],
+  ['Keep', false],
+])('pressing %s resolves to %p', async (label, expected) => {
+  const {result, buttons} = showConfirmation();
+  buttons.find(({text}) => text === label).onPress();
+  expect(await result).toBe(expected);
+});
+
+test('dismissing the dialog resolves to false', async () => {
+  const {result, options} = showConfirmation();
+  options.onDismiss();
+  expect(await result).toBe(false);
+});
