@@ -8,11 +8,15 @@ android_resources=android/app/src/main/res
 temp_directory=$(mktemp -d)
 trap 'rm -r "$temp_directory"' EXIT
 
+# Chromium does not start as root with its sandbox on.
+sandbox_flag=
+if [ "$(id -u)" = 0 ]; then sandbox_flag=--no-sandbox; fi
+
 # Arguments: output name, CSS border radius.
 render_master() {
   echo "<body style='margin:0'><img src='file://$PWD/src/assets/icon.svg' width='1024' style='border-radius:$2'>" \
     >"$temp_directory/$1.html"
-  "${CHROMIUM_PATH:-chromium}" --headless --no-sandbox --default-background-color=00000000 \
+  "${CHROMIUM_PATH:-chromium}" --headless $sandbox_flag --default-background-color=00000000 \
     --window-size=1280,1280 --screenshot="$temp_directory/$1.png" "$temp_directory/$1.html"
 }
 
