@@ -1,7 +1,8 @@
 import type {Coordinates} from '../../src/domain/location';
-
-const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import {
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+} from '../../src/domain/run/geometry';
 
 export interface Pose extends Coordinates {
   /** Clockwise from north. */

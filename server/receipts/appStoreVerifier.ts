@@ -4,12 +4,12 @@ import {
   VerificationException,
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
-import {NO_ENTITLEMENT, type Entitlement} from '../../src/domain/entitlement';
 import {
-  APPLICATION_ID,
   isPremiumProduct,
-  type ReceiptVerifier,
-} from './receiptVerifier';
+  NO_ENTITLEMENT,
+  type Entitlement,
+} from '../../src/domain/entitlement';
+import {APPLICATION_ID, type ReceiptVerifier} from './receiptVerifier';
 
 /** An online certificate check can take 30 s, longer than the deadline. */
 const ENABLE_ONLINE_CHECKS = false;

@@ -1,12 +1,12 @@
 import {gaxios, JWT} from 'google-auth-library';
 import {z} from 'zod';
-import {NO_ENTITLEMENT, type Entitlement} from '../../src/domain/entitlement';
-import {HttpError} from '../httpError';
 import {
-  APPLICATION_ID,
   isPremiumProduct,
-  type ReceiptVerifier,
-} from './receiptVerifier';
+  NO_ENTITLEMENT,
+  type Entitlement,
+} from '../../src/domain/entitlement';
+import {HttpError} from '../httpError';
+import {APPLICATION_ID, type ReceiptVerifier} from './receiptVerifier';
 
 const TOKENS_URL = `https://androidpublisher.googleapis.com/androidpublisher/v3/applications/${APPLICATION_ID}/purchases/subscriptionsv2/tokens`;
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';

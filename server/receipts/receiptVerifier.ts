@@ -1,4 +1,4 @@
-import {PRODUCT_IDS, type Entitlement} from '../../src/domain/entitlement';
+import type {Entitlement} from '../../src/domain/entitlement';
 
 /** The iOS bundle identifier and the Android package name. */
 export const APPLICATION_ID = 'com.evenstride.app';
@@ -12,10 +12,6 @@ export interface ReceiptVerifier {
    * store is unavailable. The caller checks the expiry with `isPremiumActive`.
    */
   getEntitlement(receipt: string, signal: AbortSignal): Promise<Entitlement>;
-}
-
-export function isPremiumProduct(productId: string | undefined): boolean {
-  return Object.values(PRODUCT_IDS).some(id => id === productId);
 }
 
 /** An App Store receipt is a JWS; a Google Play receipt is an opaque token. */

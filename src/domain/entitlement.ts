@@ -18,3 +18,7 @@ export function isPremiumActive(
 ): boolean {
   return premium && expiresAt !== null && expiresAt > wallMs;
 }
+
+export function isPremiumProduct(productId: string | undefined): boolean {
+  return Object.values(PRODUCT_IDS).some(id => id === productId);
+}

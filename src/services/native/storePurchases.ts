@@ -10,7 +10,7 @@ import {
 import {
   type Entitlement,
   NO_ENTITLEMENT,
-  PRODUCT_IDS,
+  isPremiumProduct,
 } from '../../domain/entitlement';
 
 /** Google Play reports no expiry, so a successful check is valid for this long. */
@@ -22,10 +22,10 @@ function isAppStorePurchase(purchase: Purchase): purchase is PurchaseIOS {
 
 /** Returns the wall time until which `purchase` grants premium, or 0. */
 function getExpiryMs(purchase: Purchase, wallMs: number): number {
-  const isPremiumProduct = Object.values<string>(PRODUCT_IDS).includes(
-    purchase.productId,
-  );
-  if (!isPremiumProduct || purchase.purchaseState !== 'purchased') {
+  if (
+    !isPremiumProduct(purchase.productId) ||
+    purchase.purchaseState !== 'purchased'
+  ) {
     return 0;
   }
   if (!isAppStorePurchase(purchase)) {
