@@ -7,10 +7,13 @@ export interface SimulatedDevice extends Device {
   moveToBackground(): void;
   /** Makes the app visible and calls the foreground listeners. */
   returnToForeground(): void;
+  /** Calls the newest back listener, and returns whether there was one. */
+  pressBack(): boolean;
 }
 
 export function createSimulatedDevice(locale: string): SimulatedDevice {
   const foregroundListeners = createListenerSet<() => void>();
+  const backListeners = createListenerSet<() => void>();
   let isVisible = true;
 
   const device: SimulatedDevice = {
@@ -19,6 +22,12 @@ export function createSimulatedDevice(locale: string): SimulatedDevice {
     getLocale: () => device.locale,
     isAppVisible: () => isVisible,
     addForegroundListener: foregroundListeners.addListener,
+    addBackListener: backListeners.addListener,
+    pressBack() {
+      const listener = backListeners.getListeners().at(-1);
+      listener?.();
+      return listener !== undefined;
+    },
     setKeepAwake(isEnabled) {
       device.isKeepAwakeEnabled = isEnabled;
     },

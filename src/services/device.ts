@@ -6,5 +6,7 @@ export interface Device {
   isAppVisible(): boolean;
   /** Calls `listener` each time the app returns to the foreground. */
   addForegroundListener(listener: () => void): Unsubscribe;
+  /** `listener` replaces the default effect of Android's Back button. */
+  addBackListener(listener: () => void): Unsubscribe;
   setKeepAwake(isEnabled: boolean): void;
 }

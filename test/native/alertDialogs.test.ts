@@ -1,13 +1,14 @@
 import {Alert} from 'react-native';
 import {alertDialogs} from '../../src/services/native/alertDialogs';
 
-function showConfirmation() {
+function showConfirmation(isDestructive = true) {
   const alert = jest.spyOn(Alert, 'alert').mockImplementation();
   const result = alertDialogs.confirmAction({
     title: 'Discard this run?',
     message: 'This cannot be undone.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep',
+    isDestructive,
   });
   const [, , buttons, options] = alert.mock.lastCall;
   return {result, buttons, options};
@@ -21,6 +22,17 @@ test.each([
   buttons.find(({text}) => text === label).onPress();
   expect(await result).toBe(expected);
 });
+
+test.each([
+  [true, 'destructive'],
+  [false, 'default'],
+])(
+  'isDestructive %p gives the confirm button the %s style',
+  (isDestructive, expectedStyle) => {
+    const {buttons} = showConfirmation(isDestructive);
+    expect(buttons[1].style).toBe(expectedStyle);
+  },
+);
 
 test('dismissing the dialog resolves to false', async () => {
   const {result, options} = showConfirmation();

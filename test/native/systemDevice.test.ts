@@ -1,4 +1,4 @@
-import {AppState, NativeModules} from 'react-native';
+import {AppState, BackHandler, NativeModules} from 'react-native';
 import {systemDevice} from '../../src/services/native/systemDevice';
 
 jest.mock('@sayem314/react-native-keep-awake', () => {
@@ -34,6 +34,15 @@ test('removes a foreground listener on unsubscribe', () => {
   const unsubscribe = systemDevice.addForegroundListener(jest.fn());
   unsubscribe();
   expect(subscription.remove).toHaveBeenCalled();
+});
+
+test('a back listener consumes the Back press', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  systemDevice.addBackListener(listener);
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  expect(handleBackPress()).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test.each([

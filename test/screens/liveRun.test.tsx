@@ -77,13 +77,13 @@ test('stops the time between Pause and Resume', async () => {
 });
 
 test('keeps recording while locked, through 100 taps, Back and a hold on Finish', async () => {
-  const {store} = await openLiveRun();
+  const {store, services} = await openLiveRun();
   await pressButton('Lock');
 
   for (let tapCount = 0; tapCount < 100; tapCount++) {
     screen.getAllByRole('button').forEach(button => fireEvent.press(button));
   }
-  await pressHardwareBack();
+  await pressHardwareBack(services);
   await holdButton('Finish');
 
   expect(store.getState()).toMatchObject({

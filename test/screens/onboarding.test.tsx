@@ -57,10 +57,10 @@ test('stays on the pace step while the pace is invalid', async () => {
 });
 
 test('keeps the answers after Back', async () => {
-  await openPaceStep();
+  const {services} = await openPaceStep();
   await selectOption(/^Easy/);
 
-  await pressHardwareBack();
+  await pressHardwareBack(services);
   await pressButton('Next');
 
   expect(screen.getByRole('radio', {name: /^Easy/})).toBeChecked();

@@ -117,16 +117,16 @@ test('keeps unsaved changes when leaving is not confirmed', async () => {
   await typeText('Name', 'Long run');
   services.dialogs.nextAnswer = false;
 
-  await pressHardwareBack();
+  await pressHardwareBack(services);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Long run');
 });
 
 test('drops unsaved changes when leaving is confirmed', async () => {
-  await openPlanEditor();
+  const {services} = await openPlanEditor();
   await typeText('Name', 'Long run');
 
-  await pressHardwareBack();
+  await pressHardwareBack(services);
 
   expect(getButton('Start Easy 5K')).toBeOnTheScreen();
 });

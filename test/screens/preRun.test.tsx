@@ -70,7 +70,7 @@ test('offers a retry after 120 s without GPS', async () => {
 test("returns to Home and stops GPS on Android's Back", async () => {
   const {services} = await openPreRun();
 
-  await pressHardwareBack();
+  await pressHardwareBack(services);
 
   expect(getHeading('Ready to run?')).toBeOnTheScreen();
   expect(services.location.getWatchCount()).toBe(0);

@@ -17,12 +17,12 @@ import {
 const RENDER_PASS_COUNT = 4;
 const FRAME_MS = 20;
 
-const backListeners = new Set<() => unknown>();
+const navigatorBackListeners = new Set<() => unknown>();
 jest
   .spyOn(BackHandler, 'addEventListener')
   .mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return {remove: () => backListeners.delete(listener)};
+    navigatorBackListeners.add(listener);
+    return {remove: () => navigatorBackListeners.delete(listener)};
   });
 
 export type TestApp = Awaited<ReturnType<typeof launchRuntime>>;
@@ -106,10 +106,12 @@ export async function launchAppWithSavedRun(
   return app;
 }
 
-/** Sends Android's Back to its listeners, newest first, until one handles it. */
-export function pressHardwareBack() {
-  return applyUpdate(() =>
-    [...backListeners].reverse().some(listener => listener()),
+/** Sends Android's Back to the screen's own listener, or else to the navigator. */
+export function pressHardwareBack({device}: FakeServices) {
+  return applyUpdate(
+    () =>
+      device.pressBack() ||
+      navigatorBackListeners.forEach(listener => listener()),
   );
 }
 

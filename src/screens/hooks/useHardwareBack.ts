@@ -1,16 +1,8 @@
 import {useEffect} from 'react';
-import {BackHandler} from 'react-native';
+import {useServices} from '../../contexts/RuntimeContext';
 
 /** Replaces the effect of Android's Back button, unless `onBack` is undefined. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack?.();
-        return onBack !== undefined;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
+  const {device} = useServices();
+  useEffect(() => onBack && device.addBackListener(onBack), [device, onBack]);
 }

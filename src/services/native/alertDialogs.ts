@@ -2,7 +2,7 @@ import {Alert} from 'react-native';
 import type {Dialogs} from '../dialogs';
 
 export const alertDialogs: Dialogs = {
-  confirmAction: ({title, message, confirmLabel, cancelLabel}) =>
+  confirmAction: ({title, message, confirmLabel, cancelLabel, isDestructive}) =>
     new Promise(resolve =>
       Alert.alert(
         title,
@@ -11,7 +11,7 @@ export const alertDialogs: Dialogs = {
           {text: cancelLabel, style: 'cancel', onPress: () => resolve(false)},
           {
             text: confirmLabel,
-            style: 'destructive',
+            style: isDestructive ? 'destructive' : 'default',
             onPress: () => resolve(true),
           },
         ],

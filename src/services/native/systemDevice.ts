@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {AppState} from 'react-native';
+import {AppState, BackHandler} from 'react-native';
 import type {Device} from '../device';
 
 export const systemDevice: Device = {
@@ -15,6 +15,16 @@ export const systemDevice: Device = {
         listener();
       }
     });
+    return () => subscription.remove();
+  },
+  addBackListener(listener) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        listener();
+        return true;
+      },
+    );
     return () => subscription.remove();
   },
   setKeepAwake: isEnabled =>
