@@ -1,9 +1,11 @@
 import type {ActivityReport} from './activity';
 import {isReportablePace} from './format';
 import type {TrackPoint} from './location';
+import type {PlanType} from './plans/plan';
 import {calculatePaceSec, type Unit} from './units';
 
-const MAX_BUCKET_COUNT = 150;
+/** Longer buckets smooth a steady run. Short repeats need shorter ones. */
+const MAX_BUCKET_COUNTS: Record<PlanType, number> = {steady: 40, interval: 150};
 /** Over a shorter span, GPS error dominates the pace. */
 const MIN_BUCKET_SEC = 20;
 
@@ -15,8 +17,8 @@ export interface PaceSample {
 }
 
 /** Returns the moving time that one vertex of the pace chart covers. */
-export function getBucketSec(movingSec: number): number {
-  return Math.max(MIN_BUCKET_SEC, movingSec / MAX_BUCKET_COUNT);
+export function getBucketSec(movingSec: number, type: PlanType): number {
+  return Math.max(MIN_BUCKET_SEC, movingSec / MAX_BUCKET_COUNTS[type]);
 }
 
 /** Returns the pace between consecutive samples, at each span's midpoint. */

@@ -4,7 +4,7 @@ import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import type {Activity} from './activity';
 import {getStartDate, type StartTime} from './startTime';
 
-export const TREND_WEEK_COUNT = 12;
+const TREND_WEEK_COUNT = 12;
 /** Covers the trend's weeks in every time zone. */
 export const TREND_LOOKBACK_MS = (TREND_WEEK_COUNT + 1) * 7 * 24 * 3_600_000;
 

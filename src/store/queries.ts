@@ -109,13 +109,13 @@ export const queries = createApi({
     }),
     getPaceSeries: build.query<
       PaceSample[],
-      Pick<Activity, 'id' | 'movingSec' | 'unit'>
+      Pick<Activity, 'id' | 'type' | 'movingSec' | 'unit'>
     >({
       query:
-        ({id, movingSec, unit}) =>
+        ({id, type, movingSec, unit}) =>
         async ({database}) =>
           calculatePaceSeries(
-            await loadTrackSamples(database, id, getBucketSec(movingSec)),
+            await loadTrackSamples(database, id, getBucketSec(movingSec, type)),
             unit,
           ),
       providesTags: ['Activities'],

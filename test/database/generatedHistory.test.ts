@@ -60,11 +60,11 @@ test.each(['km', 'mi'])(
 test('has enough points for a pace chart of every activity', async () => {
   const {database, activities} = await generateHistory();
 
-  for (const {id, movingSec, unit} of activities) {
+  for (const {id, type, movingSec, unit} of activities) {
     const samples = await loadTrackSamples(
       database,
       id,
-      getBucketSec(movingSec),
+      getBucketSec(movingSec, type),
     );
     expect(calculatePaceSeries(samples, unit).length).toBeGreaterThan(5);
   }

@@ -122,6 +122,7 @@ describe('a run finished while writes fail', () => {
   test('gets its whole chart once writes work', async () => {
     const activity = {
       id: app.getState().recording.header.id,
+      type: 'steady',
       movingSec: 390,
       unit: 'km',
     };

@@ -13,8 +13,8 @@ interface PaceCardProps {
 }
 
 const PaceCard = ({report}: PaceCardProps): ReactElement => {
-  const {id, movingSec, unit, inRangePct, offPaceCues} = report.activity;
-  const seriesQuery = useGetPaceSeriesQuery({id, movingSec, unit});
+  const {id, type, movingSec, unit, inRangePct, offPaceCues} = report.activity;
+  const seriesQuery = useGetPaceSeriesQuery({id, type, movingSec, unit});
   const samples = seriesQuery.data;
   const hadTarget = getTargetSpans(report).length > 0;
 
