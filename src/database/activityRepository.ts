@@ -41,7 +41,7 @@ export function loadTrendActivities(
   sinceMs: number,
 ): Promise<TrendActivity[]> {
   return database.query(
-    `SELECT startedAtMs, utcOffsetMinutes, distanceM, movingSec FROM activities
+    `SELECT startedAtMs, utcOffsetMinutes, distanceM, avgPaceSec, unit FROM activities
      WHERE ${FILTER_CONDITIONS[filter]} AND startedAtMs >= ?`,
     [sinceMs],
   );

@@ -4,10 +4,10 @@ const TODAY = new Date(2027, 0, 7);
 
 function createActivity(
   localTime,
-  {utcOffsetMinutes = 0, distanceM = 5000, movingSec = 1800} = {},
+  {utcOffsetMinutes = 0, distanceM = 5000, avgPaceSec = 360} = {},
 ) {
   const startedAtMs = Date.parse(`${localTime}Z`) - utcOffsetMinutes * 60_000;
-  return {startedAtMs, utcOffsetMinutes, distanceM, movingSec};
+  return {startedAtMs, utcOffsetMinutes, distanceM, avgPaceSec, unit: 'km'};
 }
 
 test.each([0, -480, 780])(
@@ -28,12 +28,12 @@ test.each([0, -480, 780])(
 test('sums the time and the distance of a week', () => {
   const activities = [
     createActivity('2027-01-04T08:00'),
-    createActivity('2027-01-05T08:00', {distanceM: 1000, movingSec: 240}),
+    createActivity('2027-01-05T08:00', {distanceM: 1000, avgPaceSec: 240}),
   ];
 
   expect(calculateWeekTotals(activities, TODAY).at(-1)).toMatchObject({
     distanceM: 6000,
-    movingSec: 2040,
+    trackedSec: 2040,
   });
 });
 

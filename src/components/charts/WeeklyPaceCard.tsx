@@ -17,7 +17,7 @@ interface WeeklyPaceCardProps {
 
 const WeeklyPaceCard = ({weeks, unit}: WeeklyPaceCardProps): ReactElement => {
   const pacesSec = weeks.map(week =>
-    calculatePaceSec(week.movingSec, week.distanceM, unit),
+    calculatePaceSec(week.trackedSec, week.distanceM, unit),
   );
   const descriptions = pacesSec.map(paceSec => describePace(paceSec, unit));
   const points = pacesSec

@@ -62,14 +62,15 @@ interface Milestone {
 
 export function createMilestoneCue(
   {distanceM, movingSec, avgPaceSec}: Milestone,
-  {unit, milestoneIncludesPace, goalDistanceM, targetPaceSec}: Workout,
+  {type, unit, milestoneIncludesPace, goalDistanceM, targetPaceSec}: Workout,
 ): Cue {
   const sentences = [
     `${describeDistance(distanceM, unit)} in ${describeDuration(movingSec)}.`,
   ];
   if (milestoneIncludesPace && isReportablePace(avgPaceSec)) {
     sentences.push(`Average ${describePace(avgPaceSec, unit)}.`);
-    if (goalDistanceM !== null) {
+    // An interval run has no single target to be ahead of or behind.
+    if (goalDistanceM !== null && type === 'steady') {
       const offsetSec =
         ((avgPaceSec - targetPaceSec) * distanceM) / METERS_PER_UNIT[unit];
       sentences.push(describeTargetOffset(offsetSec, 'ahead of', 'behind'));

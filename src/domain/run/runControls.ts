@@ -1,6 +1,6 @@
 import {createFixedCue} from '../cues/cueSentences';
 import {confirmProgress} from './confirmation';
-import {patchSignal} from './gpsSignal';
+import {hasGpsTimedOut, patchSignal} from './gpsSignal';
 import {getProgress} from './progress';
 import type {RunUpdate} from './runState';
 import {addCue, patchRun} from './runUpdate';
@@ -9,12 +9,31 @@ import {endSegment, startNextSegment} from './segments';
 import {recordPartialSplit} from './splits';
 import {startStopwatch, stopStopwatch} from './stopwatch';
 
+/** The distance of a GPS gap that is still open will never be known, so no pace counts its time. */
+function excludeOpenGapFromPace(update: RunUpdate): RunUpdate {
+  const {run} = update;
+  if (!hasGpsTimedOut(run)) {
+    return update;
+  }
+  const trackedTime = stopStopwatch(run.trackedTime, run.signal.lastAcceptedMs);
+  const endedSegments = run.endedSegments.map(segment => ({
+    ...segment,
+    end: {...segment.end, trackedMs: trackedTime.accumulatedMs},
+  }));
+  return patchRun(update, {trackedTime, endedSegments});
+}
+
 /** Pauses without a cue. The position is forgotten, so later travel is not counted. */
 export function stopRecording(update: RunUpdate): RunUpdate {
-  const {nowMs, movingTime, trackedTime} = update.run;
-  const recorded = recordSegmentResults(confirmProgress(update, nowMs), nowMs, {
-    isAnnounced: false,
-  });
+  const current = excludeOpenGapFromPace(update);
+  const {nowMs, movingTime, trackedTime} = current.run;
+  const recorded = recordSegmentResults(
+    confirmProgress(current, nowMs),
+    nowMs,
+    {
+      isAnnounced: false,
+    },
+  );
   return patchRun(recorded, {
     status: 'paused',
     movingTime: stopStopwatch(movingTime, nowMs),

@@ -1,6 +1,8 @@
 import {createFixedCue} from '../cues/cueSentences';
 import type {Coordinates, LocationPoint} from '../location';
 import {confirmProgress} from './confirmation';
+import {calculateDistanceM} from './geometry';
+import {GPS_TIMEOUT_MS} from './gpsSignal';
 import {
   findDeparture,
   findStop,
@@ -9,7 +11,7 @@ import {
   STANDSTILL_DURATION_MS,
 } from './motion';
 import {recordMovement} from './movement';
-import type {RunUpdate} from './runState';
+import type {RunState, RunUpdate} from './runState';
 import {addCue, patchRun} from './runUpdate';
 import {appendSample, type Sample} from './sampleWindow';
 import {getRemainingAmount, isInTimedRecovery} from './segments';
@@ -83,6 +85,27 @@ export function detectStandstill(update: RunUpdate): RunUpdate {
     : confirmed;
 }
 
+/**
+ * A runner who was auto-paused before a GPS gap left at an unknown time in it.
+ * After such a gap, returns only the departure, timed by the run's average
+ * speed. Otherwise returns the run's samples.
+ */
+function estimateGapDeparture(run: RunState, point: LocationPoint): Sample[] {
+  const {samples, status, distanceM, trackedTime} = run;
+  const previous = samples.at(-1);
+  if (!previous || status !== 'autoPaused' || distanceM === 0) {
+    return samples;
+  }
+  const gapMs = point.timestampMs - previous.timestampMs;
+  const travelMs = Math.round(
+    (calculateDistanceM(previous, point) * trackedTime.accumulatedMs) /
+      distanceM,
+  );
+  return gapMs >= GPS_TIMEOUT_MS && travelMs > 0 && travelMs < gapMs
+    ? [{...previous, timestampMs: point.timestampMs - travelMs}]
+    : samples;
+}
+
 /** Adds no distance, unless `point` shows that the runner has left `position`. */
 export function recordStandstill(
   update: RunUpdate,
@@ -90,7 +113,7 @@ export function recordStandstill(
   point: LocationPoint,
 ): RunUpdate {
   const latest = {...point, distanceM: update.run.distanceM};
-  const samples = appendSample(update.run.samples, latest);
+  const samples = appendSample(estimateGapDeparture(update.run, point), latest);
   const recorded = patchRun(update, {samples});
   const departure = findDeparture(samples, latest);
   return hasLeftStandstill(position, departure, latest)

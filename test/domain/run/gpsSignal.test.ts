@@ -1,4 +1,6 @@
 import {
+  buildIntervals,
+  buildTimedSegment,
   createRunDriver,
   generateTrack,
   getCueTimes,
@@ -139,4 +141,38 @@ test('points in late batches give the same track as prompt ones', () => {
       .sendPoints(points.slice(index, index + 12));
   }
   expect(driver.trackPoints).toEqual(replayTrack(points).trackPoints);
+});
+
+describe('finishing after five minutes of inaccurate points', () => {
+  const points = generateTrack([runFor(900, 300)]).map(point =>
+    point.timestampMs > 600_000 ? {...point, accuracyM: 40} : point,
+  );
+
+  test('leaves that time out of the average pace', () => {
+    expect(replayTrack(points, ON_TARGET)).toMatchObject({
+      movingSec: 900,
+      avgPaceSec: 300,
+    });
+  });
+
+  test('leaves that time out of the pace of a segment', () => {
+    const workout = buildIntervals(2, buildTimedSegment('work', 700));
+
+    expect(replayTrack(points, workout).segmentResults).toMatchObject([
+      {sec: 700, avgPaceSec: 300},
+      {sec: 200, avgPaceSec: 0},
+    ]);
+  });
+});
+
+test('a gap during an auto-pause adds only the time of its travel', () => {
+  const points = generateTrack([
+    runFor(300, 300),
+    standFor(140),
+    runFor(325, 300),
+  ]);
+
+  expect(replayTrack(removePoints(points, 320, 465), ON_TARGET).movingSec).toBe(
+    625,
+  );
 });

@@ -1,6 +1,7 @@
 import {describeDuration} from '../../../src/domain/cues/spokenText';
 import {
   getCueTexts,
+  MINUTE_INTERVALS,
   replayLegs,
   runFor,
   standFor,
@@ -81,4 +82,15 @@ describe('with a goal distance', () => {
     ]);
     expect(result.distanceM).toBe(1000);
   });
+});
+
+test('an interval run with a goal reports no time against a target', () => {
+  const result = replayLegs([runFor(310, 300)], {
+    ...MINUTE_INTERVALS,
+    goalDistanceM: 5000,
+  });
+
+  expect(getCueTexts(result, 'milestone')).toEqual([
+    '1 kilometer in 5 minutes. Average 5 minutes per kilometer.',
+  ]);
 });
