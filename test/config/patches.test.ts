@@ -78,3 +78,10 @@ describe('SQLite', () => {
     expect(source).not.toMatch(/"Unable to open DB"\];\s+return;/);
   });
 });
+
+test('the iOS slider ignores a vertical pan', () => {
+  const source = readLibraryFile(
+    '@react-native-community/slider/ios/RNCSliderComponentView.mm',
+  );
+  expect(source).toContain('fabs(velocity.x) >= fabs(velocity.y)');
+});
