@@ -1,4 +1,4 @@
-import type {TextStyle, ViewStyle} from 'react-native';
+import {Platform, type TextStyle, type ViewStyle} from 'react-native';
 
 export const colors = {
   gradientStart: '#FFFFFF',
@@ -82,7 +82,11 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export const sharedStyles = {
-  shadow: {boxShadow: '0 2px 4px rgba(0, 0, 0, 0.16)'},
+  // Android draws `boxShadow` from API level 28.
+  shadow:
+    Platform.OS === 'android' && Platform.Version < 28
+      ? {elevation: 2}
+      : {boxShadow: '0 2px 4px rgba(0, 0, 0, 0.16)'},
   pressed: {opacity: 0.7},
   fill: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},

@@ -11,7 +11,7 @@ const FieldError = ({message}: FieldErrorProps): ReactElement | null =>
     <AppText
       variant="caption"
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       color={colors.danger}>
       {message}
     </AppText>

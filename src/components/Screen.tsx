@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/RuntimeContext';
 import {colors, sharedStyles, spacing} from '../theme';
+import ScrollArea from './ScrollArea';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -30,11 +31,7 @@ const Screen = ({
         <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
           {header}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <ScrollArea>{children}</ScrollArea>
           ) : (
             <View style={sharedStyles.fill}>{children}</View>
           )}
@@ -46,13 +43,6 @@ const Screen = ({
 };
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,

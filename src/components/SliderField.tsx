@@ -41,10 +41,10 @@ const SliderField = ({
           onPress={() => handleChange(value - step)}
         />
         <Slider
-          aria-label={label}
-          // Native accessibility values are integers. The text has the exact value.
+          // The native slider reads only these two; the DOM needs `aria-valuenow`.
+          accessibilityLabel={label}
+          accessibilityValue={{text: valueText}}
           aria-valuenow={Math.round(value)}
-          aria-valuetext={valueText}
           value={value}
           minimumValue={range.min}
           maximumValue={range.max}

@@ -8,7 +8,7 @@ interface SpinnerProps {
 
 const Spinner = ({label}: SpinnerProps): ReactElement => (
   <ActivityIndicator
-    aria-label={label}
+    accessibilityLabel={label}
     color={colors.primary}
     style={styles.spinner}
   />

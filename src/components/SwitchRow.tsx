@@ -20,7 +20,8 @@ const SwitchRow = ({label, value, onChange}: SwitchRowProps): ReactElement => (
       {label}
     </AppText>
     <Switch
-      aria-label={label}
+      // Switch does not translate `aria-*` props for the native side.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={spacing.md}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {
   colors,
   fontSizes,
@@ -13,6 +13,8 @@ import Icon, {type IconName} from './Icon';
 import PressableView from './PressableView';
 
 const ICON_CIRCLE_SIZE = 38;
+/** iOS has no accessibility trait for 'tab'. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   tabs: readonly {name: string; icon: IconName}[];
@@ -35,7 +37,7 @@ const TabBar = ({
       return (
         <PressableView
           key={name}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={name}
           aria-selected={isSelected}
           onPress={() => onSelect(name)}

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 import {test} from './preview';
-import {SCREEN_TOURS, type VisitScreen} from './screenTours';
+import {SCREEN_FLOWS, type VisitScreen} from './screenFlows';
 
 async function findSeriousViolations(page: Page) {
   const {violations} = await new AxeBuilder({page}).include('#app').analyze();
@@ -12,8 +12,8 @@ async function findSeriousViolations(page: Page) {
 
 test.use({viewport: {width: 360, height: 640}});
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-  test(`finds no serious violation on the ${tourName} screens`, async ({
+for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+  test(`finds no serious violation on the ${flowName} screens`, async ({
     page,
     preview,
   }) => {
@@ -22,6 +22,6 @@ for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
       expect.soft(await findSeriousViolations(page), name).toEqual([]);
     };
 
-    await runTour(preview, checkScreen, page);
+    await runFlow(preview, checkScreen, page);
   });
 }

@@ -9,12 +9,14 @@ test('keeps each plan field and Save in view at 360 × 640 with a keyboard', asy
 }) => {
   await preview.completeOnboarding();
   await preview.pressButton('New plan');
-  await page.setViewportSize({width: 360, height: 640 - KEYBOARD_HEIGHT});
   const inputs = preview.app.getByRole('textbox');
   await expect(inputs).toHaveCount(6);
 
   for (const input of await inputs.all()) {
+    await page.setViewportSize({width: 360, height: 640});
     await input.click();
+
+    await page.setViewportSize({width: 360, height: 640 - KEYBOARD_HEIGHT});
 
     await expect(input).toBeInViewport({ratio: 0.9});
     await expect(preview.getButton('Save')).toBeInViewport({ratio: 1});

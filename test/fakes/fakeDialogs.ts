@@ -1,20 +1,20 @@
 import type {Confirmation, Dialogs} from '../../src/services/dialogs';
 
 export interface FakeDialogs extends Dialogs {
-  /** Answers one confirmation, and then returns to true. */
-  nextAnswer: boolean;
+  /** Resolves one confirmation, and then returns to true. */
+  nextResult: boolean;
   readonly confirmations: Confirmation[];
 }
 
 export function createFakeDialogs(): FakeDialogs {
   const dialogs: FakeDialogs = {
-    nextAnswer: true,
+    nextResult: true,
     confirmations: [],
     async confirmAction(confirmation) {
-      const answer = dialogs.nextAnswer;
-      dialogs.nextAnswer = true;
+      const result = dialogs.nextResult;
+      dialogs.nextResult = true;
       dialogs.confirmations.push(confirmation);
-      return answer;
+      return result;
     },
   };
   return dialogs;

@@ -6,7 +6,7 @@ import {
 import type {Permissions} from '../../src/services/permissions';
 
 export interface FakePermissions extends Permissions {
-  /** Assign to its fields to change the access or the next answer. */
+  /** Assign to its fields to change the access or the next result. */
   readonly state: PermissionState;
   /** The method name of each request and settings link. Reads are omitted. */
   readonly calls: (keyof Permissions)[];

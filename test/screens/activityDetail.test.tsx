@@ -49,7 +49,7 @@ test('rejects an empty name', async () => {
 
 test('keeps the run when Delete is not confirmed', async () => {
   const {dialogs} = await openActivityDetail();
-  dialogs.nextAnswer = false;
+  dialogs.nextResult = false;
 
   await pressButton('Delete run');
 

@@ -53,7 +53,7 @@ test("keeps the runner's own name when a template is applied", async () => {
 
 test('keeps the segments when a template is not confirmed', async () => {
   const {services} = await openIntervalEditor();
-  services.dialogs.nextAnswer = false;
+  services.dialogs.nextResult = false;
 
   await pressButton('Tempo');
 

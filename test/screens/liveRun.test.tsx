@@ -123,7 +123,7 @@ test('shows the distance to the goal', async () => {
 
   await applyUpdate(() => app.runAtPace(360, 36));
 
-  expect(screen.getByText('4.9 km to go')).toBeOnTheScreen();
+  expect(screen.getByText('4.90 km to go')).toBeOnTheScreen();
 });
 
 test('shows the current and the next segment', async () => {

@@ -85,7 +85,7 @@ test('requests background location after foreground location', async () => {
 });
 
 test('leads to Home when location is refused', async () => {
-  await openLocationStep({permissions: {locationAnswer: 'blocked'}});
+  await openLocationStep({permissions: {locationResult: 'blocked'}});
 
   await pressButton('Continue');
 

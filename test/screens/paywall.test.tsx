@@ -111,13 +111,16 @@ test('shows no error for a cancelled purchase', async () => {
 test.each([
   ['refuse', /couldn't complete/],
   ['pending', /purchase is pending/],
-])("explains the store's answer '%s'", async (billingMode, expectedMessage) => {
-  await openPaywall(billingMode);
+])(
+  "explains the store's response '%s'",
+  async (billingMode, expectedMessage) => {
+    await openPaywall(billingMode);
 
-  await pressButton('Buy');
+    await pressButton('Buy');
 
-  expect(getAlert(expectedMessage)).toBeOnTheScreen();
-});
+    expect(getAlert(expectedMessage)).toBeOnTheScreen();
+  },
+);
 
 test('unlocks when a pending purchase is approved', async () => {
   const {billing} = await openPaywall('pending');
@@ -157,7 +160,7 @@ test('deletes a lapsed plan', async () => {
 test('asks an offline subscriber with an expired cache to connect, and shows no Paywall', async () => {
   const {billing, dialogs} = await launchWithExpiredCache();
   billing.mode = 'offline';
-  dialogs.nextAnswer = false;
+  dialogs.nextResult = false;
 
   await pressButton(/^Start Minute repeats/);
 

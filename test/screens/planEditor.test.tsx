@@ -115,7 +115,7 @@ test('asks no question after Save', async () => {
 test('keeps unsaved changes when leaving is not confirmed', async () => {
   const {services} = await openPlanEditor();
   await typeText('Name', 'Long run');
-  services.dialogs.nextAnswer = false;
+  services.dialogs.nextResult = false;
 
   await pressHardwareBack(services);
 
@@ -133,7 +133,7 @@ test('drops unsaved changes when leaving is confirmed', async () => {
 
 test('keeps the plan when Delete is not confirmed', async () => {
   const {services} = await openPlanEditor();
-  services.dialogs.nextAnswer = false;
+  services.dialogs.nextResult = false;
 
   await pressButton('Delete plan');
 

@@ -73,7 +73,7 @@ test('keeps the summary when Save fails', async () => {
 
 test('keeps the run when Discard is not confirmed', async () => {
   const {services} = await openRunSummary();
-  services.dialogs.nextAnswer = false;
+  services.dialogs.nextResult = false;
 
   await pressButton('Discard');
 

@@ -133,6 +133,15 @@ describe('switching units after 5 km in 30:00', () => {
   });
 });
 
+test('keeps the default pace when typing ends on an invalid one', async () => {
+  const {store} = await openSettings();
+
+  await typeDuration('Default pace', '3', '00');
+  await typeDuration('Default pace', '30', '00');
+
+  expect(store.getState().profile.defaultPaceSec).toBe(360);
+});
+
 test('plays a sample cue', async () => {
   const {services} = await openSettings();
 
@@ -154,7 +163,7 @@ test('shows Premium as active after a restore', async () => {
 
 test('keeps the data when "Delete all data" is not confirmed', async () => {
   const app = await openSettings({plans: [STEADY_PLAN]});
-  app.services.dialogs.nextAnswer = false;
+  app.services.dialogs.nextResult = false;
 
   await pressButton('Delete all data');
 

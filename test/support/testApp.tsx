@@ -63,7 +63,8 @@ export const pressButton = (name: string | RegExp) =>
   pressByRole('button', name);
 export const selectOption = (name: string | RegExp) =>
   pressByRole('radio', name);
-export const selectTab = (name: string) => pressByRole('tab', name);
+/** Jest renders as iOS, where a tab has the button role. */
+export const selectTab = pressButton;
 
 export function holdButton(name: string) {
   return applyUpdate(() => fireGestureHandler(getByGestureTestId(name)));

@@ -1,4 +1,4 @@
-import {formatSegmentDistance, formatShortDistance} from '../../domain/format';
+import {formatDistance, formatShortDistance} from '../../domain/format';
 import {
   formatSegmentAmount,
   SEGMENT_KIND_LABELS,
@@ -28,7 +28,7 @@ export function getProgressText(
   }
   if (goal) {
     return goal.remainingM > 0
-      ? `${formatSegmentDistance(goal.remainingM, unit)} to go`
+      ? `${formatDistance(goal.remainingM, unit)} ${unit} to go`
       : 'Goal reached';
   }
   return type === 'interval' ? 'Workout complete' : null;

@@ -23,7 +23,7 @@ const DefaultPaceOffer = ({
   const paceText = formatPaceWithUnit(paceSec, activity.unit);
   return getPaceDefaults(profile).defaultPaceSec === paceSec ? (
     <Card>
-      <AppText aria-live="polite">{`Your quick runs now aim for ${paceText}.`}</AppText>
+      <AppText accessibilityLiveRegion="polite">{`Your quick runs now aim for ${paceText}.`}</AppText>
     </Card>
   ) : (
     <Card>

@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
+import {View} from 'react-native';
 import PaceStepper from '../../components/PaceStepper';
 import {
   createDurationText,
@@ -13,29 +14,36 @@ interface DefaultPaceFieldProps {
   onChange: (paceSec: number) => void;
 }
 
-/** Keeps invalid text on the screen, and reports only a new, valid pace. */
+/**
+ * Applies a pace as it is typed. Invalid text restores the pace from before
+ * the edit, because typing "30" passes through the valid "3".
+ */
 const DefaultPaceField = ({
   unit,
   paceSec,
   onChange,
 }: DefaultPaceFieldProps): ReactElement => {
   const [text, setText] = useState(createDurationText(paceSec));
+  const paceAtFocusSec = useRef(paceSec);
 
   const handleChange = (newText: DurationText) => {
     setText(newText);
-    const newPaceSec = paceSchema.safeParse(newText).data;
-    if (newPaceSec !== undefined && newPaceSec !== paceSec) {
+    const newPaceSec =
+      paceSchema.safeParse(newText).data ?? paceAtFocusSec.current;
+    if (newPaceSec !== paceSec) {
       onChange(newPaceSec);
     }
   };
 
   return (
-    <PaceStepper
-      label="Default pace"
-      unit={unit}
-      value={text}
-      onChange={handleChange}
-    />
+    <View onFocus={() => (paceAtFocusSec.current = paceSec)}>
+      <PaceStepper
+        label="Default pace"
+        unit={unit}
+        value={text}
+        onChange={handleChange}
+      />
+    </View>
   );
 };
 

@@ -7,7 +7,7 @@ export type VisitScreen = (
   readyLocator: Locator,
 ) => Promise<void>;
 
-async function tourSetup(preview: Preview, visitScreen: VisitScreen) {
+async function visitSetupScreens(preview: Preview, visitScreen: VisitScreen) {
   await visitScreen('onboarding-unit', preview.getText('Step 1 of 3'));
   await preview.pressButton('Next');
   await visitScreen('onboarding-pace', preview.getText('Step 2 of 3'));
@@ -26,7 +26,7 @@ async function tourSetup(preview: Preview, visitScreen: VisitScreen) {
   await visitScreen('privacy', preview.getHeading('Location'));
 }
 
-async function tourSteadyRun(
+async function visitSteadyRunScreens(
   preview: Preview,
   visitScreen: VisitScreen,
   page: Page,
@@ -61,7 +61,7 @@ async function tourSteadyRun(
   await visitScreen('activity-editor', preview.getHeading('Edit run'));
 }
 
-async function tourPremium(preview: Preview, visitScreen: VisitScreen) {
+async function visitPremiumScreens(preview: Preview, visitScreen: VisitScreen) {
   await preview.completeOnboarding();
   await preview.pressButton('New plan');
   await preview.selectOption('Interval');
@@ -81,7 +81,7 @@ async function tourPremium(preview: Preview, visitScreen: VisitScreen) {
   await visitScreen('interval-summary', preview.getHeading('Segments'));
 }
 
-async function tourHistory(
+async function visitHistoryScreens(
   preview: Preview,
   visitScreen: VisitScreen,
   page: Page,
@@ -98,9 +98,9 @@ async function tourHistory(
 }
 
 /** Together they visit every screen, each from a fresh install. */
-export const SCREEN_TOURS = {
-  setup: tourSetup,
-  'steady run': tourSteadyRun,
-  premium: tourPremium,
-  history: tourHistory,
+export const SCREEN_FLOWS = {
+  setup: visitSetupScreens,
+  'steady run': visitSteadyRunScreens,
+  premium: visitPremiumScreens,
+  history: visitHistoryScreens,
 };
