@@ -2,18 +2,18 @@ import type {LocationAccess, Permissions} from '../../src/services/permissions';
 
 export interface PermissionState {
   locationAccess: LocationAccess;
-  /** The answer to a request made while `locationAccess` is 'denied'. */
-  locationAnswer: LocationAccess;
+  /** The result of a request made while `locationAccess` is 'denied'. */
+  locationResult: LocationAccess;
   isBackgroundGranted: boolean;
-  backgroundAnswer: 'granted' | 'denied';
+  backgroundResult: 'granted' | 'denied';
 }
 
 /** Nothing has been requested, and each request will be granted. */
 export const INITIAL_PERMISSION_STATE: PermissionState = {
   locationAccess: 'denied',
-  locationAnswer: 'granted',
+  locationResult: 'granted',
   isBackgroundGranted: false,
-  backgroundAnswer: 'granted',
+  backgroundResult: 'granted',
 };
 
 export function createSimulatedPermissions(
@@ -28,16 +28,16 @@ export function createSimulatedPermissions(
   return {
     getLocationAccess: async () => getState().locationAccess,
     async requestLocationPermission() {
-      const {locationAccess, locationAnswer} = getState();
+      const {locationAccess, locationResult} = getState();
       if (locationAccess === 'denied') {
-        updateState({locationAccess: locationAnswer});
+        updateState({locationAccess: locationResult});
       }
       return getState().locationAccess;
     },
     hasBackgroundAccess,
     requestBackgroundPermission() {
-      const {locationAccess, backgroundAnswer} = getState();
-      if (locationAccess === 'granted' && backgroundAnswer === 'granted') {
+      const {locationAccess, backgroundResult} = getState();
+      if (locationAccess === 'granted' && backgroundResult === 'granted') {
         updateState({isBackgroundGranted: true});
       }
       return hasBackgroundAccess();

@@ -5,7 +5,7 @@ import {createPrompt} from './prompt';
 
 const MAX_TOKEN_COUNT = 300;
 const TEMPERATURE = 0.3;
-/** llama.cpp answers 503 while it loads a model. */
+/** llama.cpp returns 503 while it loads a model. */
 const BUSY_STATUSES = [429, 503];
 /** The opening tag is absent when the model's chat template supplies it. */
 const REASONING_PATTERN = /^.*<\/think>|<think>.*$/gs;

@@ -7,7 +7,7 @@ import {applyTimeout} from './timeout';
 
 const RENEWAL_CHECK_TIMEOUT_MS = 4000;
 
-/** 'unconfirmed': the cached subscription has expired and the store did not answer. */
+/** 'unconfirmed': the cached subscription has expired and the store did not respond. */
 export type PremiumStatus = 'active' | 'inactive' | 'unconfirmed';
 
 function cacheEntitlement(entitlement: Entitlement): AppThunk {
@@ -21,7 +21,7 @@ function cacheEntitlement(entitlement: Entitlement): AppThunk {
   };
 }
 
-/** Resolves to whether the store answered. A store error keeps the cache. */
+/** Resolves to whether the store responded. A store error keeps the cache. */
 export function refreshEntitlement(): AppThunk<boolean> {
   return async (dispatch, getState, {billing}) => {
     const cachedEntitlement = getState().entitlement;
@@ -29,7 +29,7 @@ export function refreshEntitlement(): AppThunk<boolean> {
     if (entitlement === null) {
       return false;
     }
-    // Another answer arrived during the request, and either could be the newer.
+    // Another response arrived during the request, and either could be the newer.
     if (getState().entitlement !== cachedEntitlement) {
       return dispatch(refreshEntitlement());
     }
@@ -44,12 +44,12 @@ export function checkPremium(): AppThunk<PremiumStatus> {
     const isActive = () =>
       isPremiumActive(getState().entitlement, clock.getWallMs());
     if (getState().entitlement.premium && !isActive()) {
-      const hasAnswer = await applyTimeout(
+      const hasResponse = await applyTimeout(
         dispatch(refreshEntitlement()),
         clock,
         RENEWAL_CHECK_TIMEOUT_MS,
       ).catch(() => false);
-      if (!hasAnswer && !isActive()) {
+      if (!hasResponse && !isActive()) {
         return 'unconfirmed';
       }
     }

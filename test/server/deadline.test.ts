@@ -5,7 +5,7 @@ import {PENDING_RESPONSE, startTestServer} from './support/testServer';
 
 const limits = {deadlineMs: 1000};
 
-test('answers 504 when the model does not respond', async () => {
+test('returns 504 when the model does not respond', async () => {
   const server = await startTestServer({
     limits,
     modelResponses: [PENDING_RESPONSE],
@@ -14,7 +14,7 @@ test('answers 504 when the model does not respond', async () => {
   expect((await server.postSummary()).status).toBe(504);
 });
 
-test('answers 504 and aborts a verification that does not finish', async () => {
+test('returns 504 and aborts a verification that does not finish', async () => {
   let abortEvent;
   const getEntitlement = (_receipt, signal) => {
     abortEvent = once(signal, 'abort');
@@ -29,7 +29,7 @@ test('answers 504 and aborts a verification that does not finish', async () => {
   await expect(abortEvent).resolves.toHaveLength(1);
 });
 
-test('answers 408 when the upload stalls', async () => {
+test('returns 408 when the upload stalls', async () => {
   const server = await startTestServer({limits});
   const upload = request(`${server.url}/v1/summaries`, {
     method: 'POST',

@@ -63,7 +63,7 @@ describe('the configured server', () => {
     });
   });
 
-  test('answers the request in progress on SIGTERM, then exits', async () => {
+  test('completes the request in progress on SIGTERM, then exits', async () => {
     const summary = requestSummary(server, signTransaction(chain));
     await model.waitForRequest();
 

@@ -121,7 +121,7 @@ describe('subscription', () => {
     [403, 'PAUSED'],
     [403, 'PENDING'],
     [403, 'PENDING_PURCHASE_CANCELED'],
-  ])('answers %i in state %s', async (status, state) => {
+  ])('returns %i in state %s', async (status, state) => {
     const subscriptionState = `SUBSCRIPTION_STATE_${state}`;
 
     expect(
@@ -141,7 +141,7 @@ describe('subscription', () => {
     ],
     ['is a test purchase', {testPurchase: {}}],
   ])(
-    'answers 403 without a model call when it %s',
+    'returns 403 without a model call when it %s',
     async (_name, overrides) => {
       expect(await submitReceipt(createSubscription(overrides))).toMatchObject({
         status: 403,
@@ -168,14 +168,14 @@ describe('errors', () => {
     [503, 403],
     [503, 429],
     [503, 500],
-  ])('answers %i when the API returns %i', async (status, apiStatus) => {
+  ])('returns %i when the API returns %i', async (status, apiStatus) => {
     expect(await submitReceipt(createApiError(apiStatus))).toMatchObject({
       status,
       prompts: [],
     });
   });
 
-  test('answers 503, not 403, when OAuth rejects the service account', async () => {
+  test('returns 503, not 403, when OAuth rejects the service account', async () => {
     const oauthResponse = {status: 400, body: {error: 'invalid_grant'}};
 
     expect(
@@ -183,7 +183,7 @@ describe('errors', () => {
     ).toMatchObject({status: 503});
   });
 
-  test('answers 503 to a response that is not a subscription', async () => {
+  test('returns 503 to a response that is not a subscription', async () => {
     expect(
       await submitReceipt({status: 200, body: 'Maintenance'}),
     ).toMatchObject({status: 503});

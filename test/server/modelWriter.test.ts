@@ -69,7 +69,7 @@ describe('response', () => {
       {status: 503, body: {error: {message: 'Loading model'}}},
     ],
   ])(
-    'answers %i when the model returns %s',
+    'returns %i when the model returns %s',
     async (status, _name, modelResponse) => {
       const server = await startTestServer({modelResponses: [modelResponse]});
 
@@ -77,7 +77,7 @@ describe('response', () => {
     },
   );
 
-  test('answers 503 and logs the cause when the model is unreachable', async () => {
+  test('returns 503 and logs the cause when the model is unreachable', async () => {
     const server = await startTestServer();
     await server.model.close();
 
@@ -110,7 +110,7 @@ describe('quoted paces', () => {
     expect(server.prompts[1]).toContain('not among the facts: 5:12/km');
   });
 
-  test('answers 502 after a second unsupported pace', async () => {
+  test('returns 502 after a second unsupported pace', async () => {
     const server = await startTestServer({
       modelResponses: [unsupportedCompletion, unsupportedCompletion],
     });

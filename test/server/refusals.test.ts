@@ -5,7 +5,7 @@ import {PENDING_RESPONSE, startTestServer} from './support/testServer';
 const run = createSteadyRun([365]);
 
 describe('authorization', () => {
-  test('answers 401 without an Authorization header', async () => {
+  test('returns 401 without an Authorization header', async () => {
     const server = await startTestServer();
 
     const response = await fetch(`${server.url}/v1/summaries`, {
@@ -21,7 +21,7 @@ describe('authorization', () => {
     [401, 'Basic dev-premium'],
     [403, 'Bearer unknown-receipt'],
   ])(
-    'answers %i to "%s" without a model call',
+    'returns %i to "%s" without a model call',
     async (status, Authorization) => {
       const server = await startTestServer();
 
@@ -42,7 +42,7 @@ describe('body', () => {
     [400, 'an impossible number', {...run, distanceM: -1}],
     [400, 'malformed JSON', '{"type":'],
     [413, 'more than 256 KiB', JSON.stringify(run).padEnd(256 * 1024 + 1)],
-  ])('answers %i to %s without a model call', async (status, _name, body) => {
+  ])('returns %i to %s without a model call', async (status, _name, body) => {
     const server = await startTestServer();
 
     const response = await server.postSummary(body);
@@ -65,7 +65,7 @@ describe('rate limit', () => {
     return server.postSummary(run, {headers: {'X-Forwarded-For': address}});
   }
 
-  test('answers 429 to the 21st request in a minute', async () => {
+  test('returns 429 to the 21st request in a minute', async () => {
     const server = await startTestServer();
     for (let index = 0; index < 20; index += 1) {
       await server.postSummary();
@@ -107,7 +107,7 @@ describe('rate limit', () => {
 describe('concurrency limit', () => {
   const limits = {maxConcurrentRequests: 1};
 
-  test('answers 503 over the limit without a model call', async () => {
+  test('returns 503 over the limit without a model call', async () => {
     const server = await startTestServer({
       limits,
       modelResponses: [PENDING_RESPONSE],

@@ -24,7 +24,7 @@ async function lapseSubscription({services}) {
 }
 
 /** The cache has expired, and the slow store holds a renewal that the app has not seen. */
-async function launchWithUnseenRenewal() {
+async function launchWithUncachedRenewal() {
   const app = await launchIdleApp({isPremium: true});
   const {billing, clock} = app.services;
   clock.setWallMs(app.getState().entitlement.expiresAt);
@@ -33,7 +33,7 @@ async function launchWithUnseenRenewal() {
   return app;
 }
 
-test("caches the store's answer at launch", async () => {
+test("caches the store's response at launch", async () => {
   const {services, getRows} = await launchIdleApp({isPremium: true});
 
   const {expiresAt} = await services.billing.getEntitlement();
@@ -94,7 +94,7 @@ describe('a slow store', () => {
   });
 
   test('leaves an expired cache unconfirmed after 4 s', async () => {
-    const app = await launchWithUnseenRenewal();
+    const app = await launchWithUncachedRenewal();
 
     const status = getStatus(app);
     await app.services.advanceTime(4000);
@@ -102,8 +102,8 @@ describe('a slow store', () => {
     expect(await status).toBe('unconfirmed');
   });
 
-  test('confirms a retry with the late answer to the first check', async () => {
-    const app = await launchWithUnseenRenewal();
+  test('confirms a retry with the late response to the first check', async () => {
+    const app = await launchWithUncachedRenewal();
     getStatus(app);
     await app.services.advanceTime(SLOW_RESPONSE_MS - 1000);
 
@@ -113,27 +113,27 @@ describe('a slow store', () => {
     expect(await status).toBe('active');
   });
 
-  test('does not undo a purchase with an older answer', async () => {
+  test('does not undo a purchase with an older response', async () => {
     const app = await launchIdleApp();
-    const sendAnswer = deferNextCall(app.services.billing, 'getEntitlement');
+    const sendResponse = deferNextCall(app.services.billing, 'getEntitlement');
     const refresh = app.dispatch(refreshEntitlement());
     await app.dispatch(purchasePremium(PRODUCT_IDS.month));
 
-    sendAnswer(NO_ENTITLEMENT);
+    sendResponse(NO_ENTITLEMENT);
     await refresh;
 
     expect(await getStatus(app)).toBe('active');
   });
 
-  test('does not lose the later of two overlapping answers', async () => {
+  test('does not lose the later of two overlapping responses', async () => {
     const app = await launchIdleApp({isPremium: true});
-    const sendAnswer = deferNextCall(app.services.billing, 'getEntitlement');
+    const sendResponse = deferNextCall(app.services.billing, 'getEntitlement');
     const refreshes = [
       app.dispatch(refreshEntitlement()),
       app.dispatch(refreshEntitlement()),
     ];
 
-    sendAnswer(NO_ENTITLEMENT);
+    sendResponse(NO_ENTITLEMENT);
     await Promise.all(refreshes);
 
     expect(await getStatus(app)).toBe('active');

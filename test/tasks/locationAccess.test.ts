@@ -25,9 +25,9 @@ test.each([
   ['granted', ['requestLocationPermission', 'requestBackgroundPermission']],
   ['blocked', ['requestLocationPermission']],
   ['approximate', ['requestLocationPermission']],
-])('when foreground access is %s, calls %j', async (locationAnswer, calls) => {
+])('when foreground access is %s, calls %j', async (locationResult, calls) => {
   const app = await launchIdleApp({
-    permissions: {locationAccess: 'denied', locationAnswer},
+    permissions: {locationAccess: 'denied', locationResult},
   });
 
   await app.dispatch(requestLocationAccess());

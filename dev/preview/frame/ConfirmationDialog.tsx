@@ -6,11 +6,11 @@ const ConfirmationDialog = ({
   message,
   confirmLabel,
   cancelLabel,
-  onAnswer,
+  onResult,
 }: PendingConfirmation): ReactElement => {
   const handleKeyDown = ({key}: KeyboardEvent) => {
     if (key === 'Escape') {
-      onAnswer(false);
+      onResult(false);
     }
   };
 
@@ -24,10 +24,10 @@ const ConfirmationDialog = ({
         <h2 id="dialog-title">{title}</h2>
         <p id="dialog-message">{message}</p>
         <div className="dialog-actions">
-          <button autoFocus onClick={() => onAnswer(false)}>
+          <button autoFocus onClick={() => onResult(false)}>
             {cancelLabel}
           </button>
-          <button className="destructive" onClick={() => onAnswer(true)}>
+          <button className="destructive" onClick={() => onResult(true)}>
             {confirmLabel}
           </button>
         </div>

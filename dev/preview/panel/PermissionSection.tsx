@@ -3,7 +3,7 @@ import type {LocationAccess} from '../../../src/services/permissions';
 import SettingCheckbox from './SettingCheckbox';
 import SettingSelect from './SettingSelect';
 
-const ANSWER_OPTIONS: [LocationAccess, string][] = [
+const RESULT_OPTIONS: [LocationAccess, string][] = [
   ['granted', 'Granted'],
   ['denied', 'Not granted'],
   ['blocked', 'Blocked'],
@@ -22,7 +22,7 @@ const PermissionSection = ({
     <SettingSelect
       name="locationAccess"
       label="Location access"
-      options={[...ANSWER_OPTIONS, ['locationOff', 'Location off']]}
+      options={[...RESULT_OPTIONS, ['locationOff', 'Location off']]}
       onChange={onAccessChange}
     />
     <SettingCheckbox
@@ -31,12 +31,12 @@ const PermissionSection = ({
       onChange={onAccessChange}
     />
     <SettingSelect
-      name="locationAnswer"
+      name="locationResult"
       label="Location request"
-      options={ANSWER_OPTIONS}
+      options={RESULT_OPTIONS}
     />
     <SettingSelect
-      name="backgroundAnswer"
+      name="backgroundResult"
       label="Background request"
       options={[
         ['granted', 'Granted'],

@@ -6,15 +6,15 @@ import type {PreviewStore} from '../state/previewStore';
 export function createPreviewDialogs(store: PreviewStore): Dialogs {
   return {
     confirmAction(confirmation) {
-      store.getState().output.confirmation?.onAnswer(false);
+      store.getState().output.confirmation?.onResult(false);
       return new Promise(resolve => {
-        function handleAnswer(isConfirmed: boolean): void {
+        function handleResult(isConfirmed: boolean): void {
           store.dispatch(updateOutput({confirmation: null}));
           resolve(isConfirmed);
         }
         store.dispatch(
           updateOutput({
-            confirmation: {...confirmation, onAnswer: handleAnswer},
+            confirmation: {...confirmation, onResult: handleResult},
           }),
         );
       });

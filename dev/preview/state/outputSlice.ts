@@ -8,7 +8,7 @@ export interface CueLogEntry {
 }
 
 export interface PendingConfirmation extends Confirmation {
-  onAnswer(isConfirmed: boolean): void;
+  onResult(isConfirmed: boolean): void;
 }
 
 /** What the app has asked the phone to play or display. */
