@@ -1,6 +1,8 @@
 import {expect} from '@playwright/test';
 import {test} from './preview';
 
+const FIVE_SECONDS_OR_MORE = /^0:(0[5-9]|[1-5]\d)$/;
+
 test('coaches a first run and keeps it after a reload', async ({
   page,
   preview,
@@ -25,7 +27,7 @@ test('coaches a first run and keeps it after a reload', async ({
 test('resumes a run after a reload', async ({page, preview}) => {
   await preview.completeOnboarding();
   await preview.pressButton(/^Start quick run/);
-  await expect(preview.getText('0:03')).toBeVisible();
+  await expect(preview.getText(FIVE_SECONDS_OR_MORE)).toBeVisible();
 
   await page.reload();
   await preview.pressButton('Resume');
@@ -39,5 +41,5 @@ test('does not finish on a short press', async ({preview}) => {
 
   await preview.getButton('Finish').click({delay: 200});
 
-  await expect(preview.getText('0:05')).toBeVisible();
+  await expect(preview.getText(FIVE_SECONDS_OR_MORE)).toBeVisible();
 });

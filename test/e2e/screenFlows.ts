@@ -39,8 +39,11 @@ async function visitSteadyRunScreens(
   await visitScreen('plan-editor', preview.getText('Enter a name.'));
   await preview.app.getByLabel('Name').fill('Easy 5K');
   await preview.pressButton('Save');
+  // Without GPS, the countdown cannot end before Wait is pressed.
+  await preview.setSimulatorOption('GPS signal', 'Lost');
   await preview.pressButton('Start Easy 5K');
   await preview.pressButton('Wait');
+  await preview.setSimulatorOption('GPS signal', 'Good');
   await visitScreen('pre-run', preview.getText('GPS ready'));
   await preview.setSimulatorOption('Time speed-up', '60×');
   await preview.pressButton('Start');
