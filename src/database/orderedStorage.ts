@@ -1,5 +1,5 @@
+import {createSerialQueue} from '../services/serialQueue';
 import type {KeyValueStorage} from '../services/storage';
-import {createSerialQueue} from './serialQueue';
 
 /**
  * AsyncStorage runs each call in its own coroutine or task, so overlapping

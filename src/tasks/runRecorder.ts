@@ -1,11 +1,11 @@
 import {deleteActivity} from '../database/activityRepository';
 import type {Database} from '../database/database';
 import {markRunSaved, writeRunProgress} from '../database/runRepository';
-import {createSerialQueue} from '../database/serialQueue';
 import type {TrackPoint} from '../domain/location';
 import {type ActivityHeader, createActivity} from '../domain/recordedActivity';
 import type {RunState, RunUpdate} from '../domain/run/runState';
 import type {CancelTimer, Clock} from '../services/clock';
+import {createSerialQueue} from '../services/serialQueue';
 
 /** Keeps the loss from a killed app under 5 s. Also the delay before a retry. */
 const WRITE_INTERVAL_MS = 2000;

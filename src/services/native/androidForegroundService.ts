@@ -13,6 +13,7 @@ import type {
   RunNotification,
 } from '../foregroundService';
 import type {Permissions} from '../permissions';
+import {createSerialQueue} from '../serialQueue';
 
 const CHANNEL_ID = 'run';
 const NOTIFICATION_ID = 'run';
@@ -57,17 +58,12 @@ export function createAndroidForegroundService(
   permissions: Permissions,
 ): ForegroundService {
   const actionListeners = new Set<(action: NotificationAction) => void>();
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   // While this is pending, JS timers run under a locked screen and
   // HeadlessTaskWakeLock.kt holds the wake lock.
   let serviceTask = Promise.resolve();
   /** Null unless the service is running. */
   let resolveServiceTask: (() => void) | null = null;
-
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   async function startService(notification: RunNotification): Promise<void> {
     await notifee.createChannel({
