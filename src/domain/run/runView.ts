@@ -7,9 +7,13 @@ import {
 } from './currentPace';
 import {getGpsStatus, type GpsStatus, hasGpsTimedOut} from './gpsSignal';
 import {getPaceBand, type PaceBand} from './paceBand';
-import {calculateSpanPaceSec, getProgress, ZERO_PROGRESS} from './progress';
+import {
+  calculateSpanPaceSec,
+  calculateSpanSec,
+  getProgress,
+  ZERO_PROGRESS,
+} from './progress';
 import type {RunState, RunStatus} from './runState';
-import {getRunTotals} from './runTotals';
 import {getRemainingAmount} from './segments';
 
 export type {GpsStatus};
@@ -85,7 +89,8 @@ function getSegmentView(run: RunState): SegmentView | null {
 }
 
 export function getRunView(run: RunState): RunView {
-  const {movingSec, distanceM} = getRunTotals(run);
+  const {distanceM} = run;
+  const movingSec = calculateSpanSec(ZERO_PROGRESS, getProgress(run));
   const avgPaceSec = getMeasuredAveragePaceSec(run);
   const isPaceVisible = distanceM >= MIN_PACE_DISTANCE_M;
   const currentPaceSec = isPaceVisible ? getVisiblePaceSec(run) : null;
