@@ -1,25 +1,19 @@
-import type {Segment, SegmentKind} from './plan';
+import {
+  expandSegments,
+  type HasKind,
+  isRepeatedSegment,
+} from './segmentSequence';
 
-type HasKind = Pick<Segment, 'kind'>;
-
-const PHASE_INDEXES: Record<SegmentKind, number> = {
-  warmup: 0,
-  work: 1,
-  recover: 1,
-  cooldown: 2,
-};
-
-function comparePhases(left: HasKind, right: HasKind): number {
-  return PHASE_INDEXES[left.kind] - PHASE_INDEXES[right.kind];
+function isSamePhase(left: HasKind, right: HasKind): boolean {
+  return (
+    left.kind === right.kind ||
+    (isRepeatedSegment(left) && isRepeatedSegment(right))
+  );
 }
 
 /** Puts warm-ups first and cool-downs last, and keeps the order otherwise. */
 export function sortByPhase<Item extends HasKind>(segments: Item[]): Item[] {
-  return [...segments].sort(
-    (left, right) =>
-      comparePhases(left, right) ||
-      segments.indexOf(left) - segments.indexOf(right),
-  );
+  return expandSegments({segments, repeats: 1});
 }
 
 /** Returns null when an index is out of bounds or the phases differ. */
@@ -30,7 +24,7 @@ export function swapSegments<Item extends HasKind>(
 ): Item[] | null {
   const first = segments[firstIndex];
   const second = segments[secondIndex];
-  if (!first || !second || comparePhases(first, second) !== 0) {
+  if (!first || !second || !isSamePhase(first, second)) {
     return null;
   }
   const swapped = [...segments];

@@ -1,14 +1,19 @@
-import type {PlanSettings, Segment} from './plan';
+import type {Segment} from './plan';
 
-export function isRepeatedSegment({kind}: Pick<Segment, 'kind'>): boolean {
+export type HasKind = Pick<Segment, 'kind'>;
+
+export function isRepeatedSegment({kind}: HasKind): boolean {
   return kind === 'work' || kind === 'recover';
 }
 
 /** Returns the running order: warm-ups, the repeated block, then cool-downs. */
-export function expandSegments({
+export function expandSegments<Item extends HasKind>({
   segments,
   repeats,
-}: Pick<PlanSettings, 'segments' | 'repeats'>): Segment[] {
+}: {
+  segments: Item[];
+  repeats: number;
+}): Item[] {
   const repeatedBlock = segments.filter(isRepeatedSegment);
   return [
     ...segments.filter(segment => segment.kind === 'warmup'),
